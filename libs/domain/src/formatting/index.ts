@@ -1,0 +1,2 @@
+export * from './dateFormatter';
+export * from './moneyFormatter';

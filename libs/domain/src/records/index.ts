@@ -1,0 +1,3 @@
+export * from './fieldSchemas';
+export type * from './recordDefinition';
+export * from './registry';

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import {
+  colorSchema,
+  createTextSchema,
+  createTitleSchema,
+  instantSchema,
+  localDateOrTimeSchema,
+  recordIdSchema,
+  repeatRuleSchema,
+} from '../records/fieldSchemas';
+import { defineRecord, type RecordWith } from '../records/recordDefinition';
+
+export const projectSchema = z.looseObject({
+  name: createTitleSchema(80, 'Give the project a name.'),
+  color: colorSchema,
+  archived: z.boolean().default(false),
+});
+export type Project = RecordWith<typeof projectSchema>;
+
+export const projectDefinition = defineRecord({ schema: projectSchema });
+
+const checklistItemSchema = z.looseObject({
+  id: z.string(),
+  title: createTitleSchema(200, 'Give the step a title.'),
+  isDone: z.boolean(),
+});
+
+export const taskSchema = z.looseObject({
+  title: createTitleSchema(200, 'Give the task a title.'),
+  notes: createTextSchema(20_000).nullable().default(null),
+  projectId: recordIdSchema.nullable().default(null),
+  dueAt: localDateOrTimeSchema.nullable().default(null),
+  priority: z.enum(['low', 'med', 'high']).default('low'),
+  status: z.enum(['todo', 'doing', 'done']).default('todo'),
+  doneAt: instantSchema.nullable().default(null),
+  checklist: z.array(checklistItemSchema).max(200, 'A task holds up to 200 steps.').optional(),
+  /** Minutes before the due time. */
+  reminderOffsetsMin: z.array(z.int().min(0).max(10_080)).optional(),
+  repeat: z.looseObject({ rule: repeatRuleSchema, startAt: localDateOrTimeSchema }).optional(),
+  /** Set on a task that the app created as an occurrence of a repeating one. */
+  occurrence: z.looseObject({ seriesId: recordIdSchema, date: z.iso.date() }).optional(),
+  /** Set on the renewal task of a document. */
+  sourceDocumentId: recordIdSchema.optional(),
+});
+export type Task = RecordWith<typeof taskSchema>;
+
+export const OPEN_TASK_PARTITION = 'open';
+
+export const taskDefinition = defineRecord({
+  schema: taskSchema,
+  // Done tasks are partitioned by the UTC month of completion.
+  getPartition: ({ status, doneAt }) =>
+    status === 'done' ? (doneAt?.slice(0, 7) ?? 'done') : OPEN_TASK_PARTITION,
+  isLoadDeferred: (partition) => partition !== OPEN_TASK_PARTITION,
+  getIdentity: ({ occurrence, sourceDocumentId }) => {
+    if (occurrence) return [occurrence.seriesId, occurrence.date];
+    return sourceDocumentId ? [sourceDocumentId] : null;
+  },
+});

@@ -1,0 +1,3 @@
+export * from './compareText';
+export * from './formatCount';
+export * from './searchText';

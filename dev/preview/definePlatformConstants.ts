@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+// gifted-charts reads this version when it loads. From 0.87 it draws gradients without a native
+// module.
+Object.assign(Platform, { constants: { reactNativeVersion: { major: 0, minor: 87, patch: 0 } } });

@@ -1,0 +1,31 @@
+import type { Device, TimeoutMin } from '../device';
+import { createPinHash, type KeyBundle, type SecretKey } from '../keys';
+import type { PlatformServices } from '../platform';
+import { createLocalDatabase } from './LocalDatabase';
+import { storeSignIn, type SignIn } from './signIn';
+
+export interface SetupChoices {
+  pin: string;
+  timeoutMin: TimeoutMin;
+  /** With a sign-in, the server must already hold this bundle. */
+  bundle: KeyBundle;
+  syncKey: SecretKey;
+  signIn: SignIn | null;
+  /** False when the keys came from the account, whose profile arrives by sync. */
+  areKeysNew: boolean;
+}
+
+/** Creates the first database. The last write activates it, so an interruption leaves no trace. */
+export async function completeSetup(
+  services: PlatformServices,
+  device: Device,
+  { pin, timeoutMin, bundle, syncKey, signIn, areKeysNew }: SetupChoices,
+): Promise<void> {
+  const pinHash = await createPinHash(services.crypto, pin);
+  const database = await createLocalDatabase(services, device, bundle, syncKey);
+  if (signIn) await storeSignIn(database, signIn);
+  if (areKeysNew) {
+    database.records.create('profile', { currency: services.locale.getSettings().currencyCode });
+  }
+  device.settings.update({ pinHash, timeoutMin, activeInstanceId: database.instanceId });
+}

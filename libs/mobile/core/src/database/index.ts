@@ -1,0 +1,4 @@
+export * from './completeSetup';
+export * from './LocalDatabase';
+export * from './refreshKeyBundle';
+export * from './signIn';

@@ -1,0 +1,2 @@
+export * from './AttemptThrottle';
+export * from './Device';

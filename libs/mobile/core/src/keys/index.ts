@@ -1,0 +1,3 @@
+export * from './keyBundle';
+export * from './pinHash';
+export * from './vaultCipher';

@@ -1,0 +1,6 @@
+export * from './deriveRecordId';
+export * from './purgeDeletedRecords';
+export * from './recordEntry';
+export * from './RecordRepository';
+export * from './RecordStore';
+export * from './validateRecordFields';

@@ -1,0 +1,2 @@
+export * from './createClosableStorage';
+export * from './StoredValue';

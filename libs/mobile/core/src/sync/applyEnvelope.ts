@@ -1,0 +1,41 @@
+import type { StoredEnvelope } from '@daykeep/api-client';
+import type { SyncContext } from './SyncContext';
+
+const UNREADABLE_KEY_PREFIX = 'unreadable/';
+
+/** Stores a version from the server, unless the record has edits that still await a push. */
+export function applyEnvelope(context: SyncContext, envelope: StoredEnvelope): void {
+  const localEntry = context.store.getEntry(envelope.id);
+  if (localEntry?.pending) return;
+  const isKnownVersion = localEntry?.record.versionId === envelope.versionId;
+  if (isKnownVersion && (envelope.ciphertext !== null || localEntry.isPurged)) return;
+  storeEnvelope(context, envelope);
+}
+
+/** Replaces the local record. An unreadable envelope is kept aside and false is returned. */
+export function storeEnvelope(
+  { codec, store, storage }: SyncContext,
+  envelope: StoredEnvelope,
+): boolean {
+  const entry = codec.decryptEnvelope(envelope);
+  if (entry) store.writeEntry(entry);
+  else storage.set(UNREADABLE_KEY_PREFIX + envelope.id, JSON.stringify(envelope));
+  return entry !== null;
+}
+
+/** Reads the envelopes that an earlier version of the app had to keep aside. */
+export function retryUnreadableEnvelopes({
+  codec,
+  store,
+  storage,
+}: Pick<SyncContext, 'codec' | 'store' | 'storage'>): void {
+  for (const key of storage.getAllKeys()) {
+    if (!key.startsWith(UNREADABLE_KEY_PREFIX)) continue;
+    const entry = codec.decryptEnvelope(JSON.parse(storage.getString(key) ?? '{}'));
+    if (!entry) continue;
+    const localEntry = store.getEntry(entry.record.id);
+    const isLocalOlder = !localEntry || localEntry.record.updatedAt < entry.record.updatedAt;
+    if (isLocalOlder && !localEntry?.pending) store.writeEntry(entry);
+    storage.remove(key);
+  }
+}

@@ -1,0 +1,81 @@
+import type { PushEnvelope } from '@daykeep/api-client';
+import { getRecordDefinition } from '@daykeep/domain/records';
+import { applyEnvelope } from './applyEnvelope';
+import { applyPushResult, type PushResult } from './applyPushResult';
+import { updateServerOffset, type SyncContext } from './SyncContext';
+
+const MAX_BATCH_RECORD_COUNT = 1000;
+/** A batch closes after the record that passes this length, which keeps it under 16 MiB. */
+const TARGET_BATCH_CIPHERTEXT_LENGTH = 2 * 1024 * 1024;
+/** A record can need three pushes: a resent version, a later edit, and that edit restamped. */
+const MAX_PASS_COUNT = 3;
+
+export type RejectionReason = Extract<PushResult, { status: 'rejected' }>['reason'];
+
+/** Pushes every pending record. Resolves to the reasons for those that the server refused. */
+export async function pushChanges(context: SyncContext): Promise<RejectionReason[]> {
+  const rejectionsById = new Map<string, RejectionReason>();
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
+    const ids = context.store.listPendingIds().filter((id) => !rejectionsById.has(id));
+    let offset = 0;
+    while (offset < ids.length) {
+      const candidateIds = ids.slice(offset, offset + MAX_BATCH_RECORD_COUNT);
+      const { envelopes, consumedCount } = await prepareBatch(context, candidateIds);
+      offset += consumedCount;
+      if (envelopes.length === 0) continue;
+      for (const result of await sendBatch(context, envelopes)) {
+        if (result.status === 'rejected' && result.reason !== 'clock_ahead') {
+          rejectionsById.set(result.id, result.reason);
+        }
+      }
+    }
+  }
+  return [...rejectionsById.values()];
+}
+
+async function prepareBatch(
+  context: SyncContext,
+  candidateIds: string[],
+): Promise<{ envelopes: PushEnvelope[]; consumedCount: number }> {
+  const envelopes: PushEnvelope[] = [];
+  let consumedCount = 0;
+  let ciphertextLength = 0;
+  await context.store.forEachInBatches(candidateIds, (id) => {
+    if (ciphertextLength > TARGET_BATCH_CIPHERTEXT_LENGTH) return;
+    consumedCount++;
+    const envelope = prepareEnvelope(context, id);
+    if (!envelope) return;
+    envelopes.push(envelope);
+    ciphertextLength += envelope.ciphertext.length;
+  });
+  return { envelopes, consumedCount };
+}
+
+/** Persists which version is in flight, then encrypts it. */
+function prepareEnvelope(
+  { store, codec, blobUploads }: SyncContext,
+  id: string,
+): PushEnvelope | null {
+  const entry = store.getEntry(id);
+  if (!entry?.pending) return null;
+  const { type, record, pending } = entry;
+  if (!pending.sentRecord && !pending.isSent) {
+    const blobKey = getRecordDefinition(type).getBlobKey?.(record);
+    if (blobKey && !record.deletedAt && blobUploads.has(blobKey)) return null;
+    store.writeEntry({ type, record, pending: { ...pending, isSent: true } });
+  }
+  return codec.encryptRecord(type, pending.sentRecord ?? record, pending.baseVersionId);
+}
+
+async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promise<PushResult[]> {
+  const { store, transport } = context;
+  const { results, conflictCopies, serverTime } = await transport.pushRecords(envelopes);
+  updateServerOffset(context, serverTime);
+  await store.forEachInBatches(envelopes, (envelope, index) => {
+    const result = results[index];
+    if (result?.id !== envelope.id) throw new Error(`push reply has no result for ${envelope.id}`);
+    applyPushResult(context, envelope, result, serverTime);
+  });
+  await store.forEachInBatches(conflictCopies, (copy) => applyEnvelope(context, copy));
+  return results;
+}

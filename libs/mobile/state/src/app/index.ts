@@ -1,0 +1,4 @@
+export type { AppState } from './createAppStore';
+export * from './hooks';
+export type * from './Runtime';
+export * from './startRuntime';

@@ -1,0 +1,38 @@
+import { purgeDeletedRecords } from '@daykeep/core/records';
+import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
+import type { SagaIterator } from 'redux-saga';
+import { call, delay, fork } from 'redux-saga/effects';
+import { syncSaga } from '../sync';
+import type { Runtime } from './Runtime';
+
+const RESTART_DELAY_MS = 30_000;
+
+/** The root saga. Its jobs start once every record is loaded. */
+export function* runBackgroundWork(runtime: Runtime): SagaIterator {
+  try {
+    yield call(() => runtime.recordsLoaded);
+  } catch {
+    return;
+  }
+  yield fork(restartOnError, () => cleanUpDatabase(runtime));
+  yield fork(restartOnError, () => syncSaga(runtime.database, runtime.synchronize));
+}
+
+/** A job that fails, on a full disk for example, runs again later and stops no other job. */
+function* restartOnError(runJob: () => SagaIterator | Promise<void>): SagaIterator {
+  for (;;) {
+    try {
+      return yield call(runJob);
+    } catch {
+      yield delay(RESTART_DELAY_MS);
+    }
+  }
+}
+
+async function cleanUpDatabase({ services, database }: Runtime): Promise<void> {
+  retryUnreadableEnvelopes(database);
+  await purgeDeletedRecords(database.store, {
+    now: services.clock.now() + database.checkpoint.get().serverOffsetMs,
+    hasAccount: database.syncSettings.get().account !== null,
+  });
+}

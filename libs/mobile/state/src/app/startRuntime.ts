@@ -1,0 +1,60 @@
+import { deleteInactiveDatabase, openLocalDatabase } from '@daykeep/core/database';
+import type { DatabaseInstanceId, Device } from '@daykeep/core/device';
+import type { PlatformServices } from '@daykeep/core/platform';
+import { yieldToEventLoop } from '@daykeep/core/scheduling';
+import createSagaMiddleware from 'redux-saga';
+import { readEnvironment } from '../environment';
+import { loadStageReached } from '../records';
+import { createSynchronizer } from '../sync';
+import { connectStore } from './connectStore';
+import { createAppStore } from './createAppStore';
+import { runBackgroundWork } from './runBackgroundWork';
+import type { Runtime } from './Runtime';
+
+/** Resolves once the records that Home needs are loaded. The rest load in the background. */
+export async function startRuntime(
+  services: PlatformServices,
+  device: Device,
+  instanceId: DatabaseInstanceId,
+): Promise<Runtime> {
+  const database = await openLocalDatabase(services, device, instanceId);
+  const sagaMiddleware = createSagaMiddleware();
+  const store = createAppStore(readEnvironment(services), sagaMiddleware);
+  const disconnectStore = connectStore({ services, database, store });
+  try {
+    await database.store.loadInitialRecords(store.getState().environment.today);
+    await deleteInactiveDatabase(services, device);
+  } catch (error) {
+    disconnectStore();
+    throw error;
+  }
+  store.dispatch(loadStageReached('initial'));
+
+  async function loadRemainingRecords(): Promise<void> {
+    try {
+      await yieldToEventLoop();
+      await database.store.loadRemainingRecords();
+    } catch (error) {
+      store.dispatch(loadStageReached('failed'));
+      throw error;
+    }
+    store.dispatch(loadStageReached('complete'));
+  }
+
+  const recordsLoaded = loadRemainingRecords();
+  const runtime: Runtime = {
+    services,
+    device,
+    database,
+    store,
+    recordsLoaded,
+    synchronize: createSynchronizer(services, database, store.dispatch, recordsLoaded),
+    stop() {
+      backgroundTask.cancel();
+      disconnectStore();
+      database.storage.close();
+    },
+  };
+  const backgroundTask = sagaMiddleware.run(runBackgroundWork, runtime);
+  return runtime;
+}

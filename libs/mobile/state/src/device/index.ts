@@ -1,0 +1,2 @@
+export * from './deviceContext';
+export * from './useThrottleWait';

@@ -1,0 +1,2 @@
+export * from './environmentSlice';
+export * from './selectors';

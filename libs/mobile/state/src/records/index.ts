@@ -1,0 +1,2 @@
+export * from './recordsSlice';
+export * from './selectors';

@@ -1,0 +1,4 @@
+export * from './createSynchronizer';
+export * from './getRetryDelay';
+export * from './syncSaga';
+export * from './syncSlice';

@@ -1,0 +1,36 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { fonts, maxFontScale, typography } from '../theme/typography';
+
+export interface PlainInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed text input without a frame, for editors and composers that draw their own. */
+export function PlainInput({ style, ...inputProps }: PlainInputProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={maxFontScale}
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.accent}
+      keyboardAppearance={colorScheme}
+      textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+      {...inputProps}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // `lineHeight` is omitted because it misaligns single-line input on iOS.
+  input: {
+    minWidth: 0,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

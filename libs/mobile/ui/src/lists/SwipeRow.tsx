@@ -1,0 +1,100 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { Action } from '../primitives/Action';
+import { Icon, type IconComponent } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { AccessibilityActionsContext, Touchable } from '../primitives/Touchable';
+import type { ColorName } from '../theme/colors';
+import { createStyles } from '../theme/createStyles';
+import { useTheme } from '../theme/ThemeProvider';
+
+export interface SwipeAction extends Action {
+  icon: IconComponent;
+  color: ColorName;
+}
+
+interface SwipeRowProps {
+  /** Runs as soon as the row is swiped to the right. */
+  leadingAction?: SwipeAction;
+  /** Revealed as buttons by a swipe to the left. */
+  trailingActions?: readonly SwipeAction[];
+  children: ReactNode;
+}
+
+/** In a recycled list, pass the record id as `key`, or another record inherits an open swipe. */
+export function SwipeRow({
+  leadingAction,
+  trailingActions = [],
+  children,
+}: SwipeRowProps): ReactNode {
+  const styles = useStyles();
+  const { colors, sizes } = useTheme();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isRevealed, setRevealed] = useState(false);
+  const allActions = leadingAction ? [leadingAction, ...trailingActions] : trailingActions;
+
+  const accessibilityProps = {
+    accessibilityActions: allActions.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+      allActions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+  };
+
+  function runAction(action: SwipeAction): void {
+    swipeable.current?.close();
+    action.onPress();
+  }
+
+  // Buttons mount only during a swipe, so a closed row exposes no hidden controls.
+  function renderActions(actions: readonly SwipeAction[]): ReactNode {
+    return (
+      <View style={[styles.actions, { width: actions.length * sizes.swipeAction }]}>
+        {isRevealed &&
+          actions.map((action) => (
+            <Touchable
+              key={action.label}
+              onPress={() => runAction(action)}
+              style={[styles.action, { backgroundColor: colors[action.color] }]}
+            >
+              <Icon icon={action.icon} color="onPrimary" size={20} />
+              <Text variant="micro" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {action.label}
+              </Text>
+            </Touchable>
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootLeft={false}
+      overshootRight={false}
+      leftThreshold={sizes.swipeAction * 0.75}
+      renderLeftActions={leadingAction && (() => renderActions([leadingAction]))}
+      renderRightActions={
+        trailingActions.length > 0 ? () => renderActions(trailingActions) : undefined
+      }
+      onSwipeableOpenStartDrag={() => setRevealed(true)}
+      onSwipeableClose={() => setRevealed(false)}
+      onSwipeableWillOpen={(direction) => {
+        if (direction === SwipeDirection.RIGHT && leadingAction) runAction(leadingAction);
+      }}
+      childrenContainerStyle={styles.content}
+    >
+      <AccessibilityActionsContext value={accessibilityProps}>
+        {children}
+      </AccessibilityActionsContext>
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { backgroundColor: colors.surface },
+  actions: { flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+}));

@@ -1,0 +1,35 @@
+import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { sizes } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+
+/** The default export of `lucide-react-native/icons/<name>`. */
+export type IconComponent = ComponentType<{ size?: number; color?: string; strokeWidth?: number }>;
+
+interface IconProps {
+  icon: IconComponent;
+  color?: ColorName;
+  size?: number;
+  strokeWidth?: number;
+  /** Accessible name. Without it the icon is decorative. */
+  label?: string;
+}
+
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = sizes.icon,
+  strokeWidth = 2,
+  label,
+}: IconProps): ReactNode {
+  const { colors } = useTheme();
+  const glyph = <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />;
+  return label ? (
+    <View accessible role="img" aria-label={label}>
+      {glyph}
+    </View>
+  ) : (
+    <View aria-hidden>{glyph}</View>
+  );
+}

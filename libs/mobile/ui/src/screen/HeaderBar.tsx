@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Text } from '../primitives/Text';
+import { createStyles } from '../theme/createStyles';
+import { durationsMs } from '../theme/metrics';
+import { BackButton, HeaderButton, headerFontScale } from './HeaderButton';
+import { getHeaderVariant, isTitleBesideActions, type ScreenHeader } from './ScreenHeader';
+
+const eyebrowOffset = 16;
+
+interface HeaderBarProps {
+  header: ScreenHeader;
+  isCollapsed: boolean;
+  onActionsLayout: (width: number) => void;
+}
+
+export function HeaderBar({ header, isCollapsed, onActionsLayout }: HeaderBarProps): ReactNode {
+  const styles = useStyles();
+  const isCompact = getHeaderVariant(header) === 'compact';
+  const isOverlay = isTitleBesideActions(header);
+  const actionsOffset = isOverlay && header.eyebrow && !isCollapsed ? eyebrowOffset : 0;
+
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isCollapsed ? 1 : 0, { duration: durationsMs.fade }),
+  }));
+  const actionsStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(actionsOffset, { duration: durationsMs.fade }) }],
+  }));
+
+  return (
+    <View style={[styles.bar, isOverlay && styles.overlay]}>
+      <Animated.View style={[styles.background, fadeStyle]} />
+      <View style={styles.side}>
+        {header.onCancel ? (
+          <HeaderButton label="Cancel" weight="regular" onPress={header.onCancel} />
+        ) : (
+          header.back && <BackButton {...header.back} />
+        )}
+      </View>
+      {(isCompact || isCollapsed) && (
+        <Text
+          role={isCompact ? 'heading' : undefined}
+          aria-hidden={!isCompact}
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={headerFontScale}
+          style={styles.title}
+        >
+          {header.title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.trailing]}>
+        <Animated.View
+          onLayout={({ nativeEvent }) => onActionsLayout(nativeEvent.layout.width)}
+          style={[styles.actions, actionsStyle]}
+        >
+          {header.actions}
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes }) => ({
+  bar: {
+    height: sizes.headerBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  overlay: { marginBottom: -sizes.headerBar },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  trailing: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1, paddingHorizontal: 4 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+}));

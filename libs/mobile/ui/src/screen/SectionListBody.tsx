@@ -1,0 +1,50 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { flattenSections, type ListEntry, type ListSection } from '../lists/flattenSections';
+import { CardRow } from '../lists/RowGroup';
+import { SectionHeader } from '../lists/Section';
+import { spacing } from '../theme/metrics';
+import { ListBody, type ListSlots } from './ListBody';
+
+interface SectionListBodyProps<Item> extends ListSlots {
+  sections: readonly ListSection<Item>[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+}
+
+/** A virtualized list that draws each non-empty section as a card under its optional title. */
+export function SectionListBody<Item>({
+  sections,
+  getKey,
+  renderItem,
+  ...slots
+}: SectionListBodyProps<Item>): ReactNode {
+  const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
+
+  function renderEntry(entry: ListEntry<Item>): ReactNode {
+    if (entry.type === 'row')
+      return <CardRow position={entry.position}>{renderItem(entry.item)}</CardRow>;
+    const { title, tone, detail, action } = entry.section;
+    return (
+      <View style={title ? styles.header : styles.spacer}>
+        {title ? <SectionHeader title={title} tone={tone} detail={detail} action={action} /> : null}
+      </View>
+    );
+  }
+
+  return (
+    <ListBody
+      {...slots}
+      items={entries}
+      getKey={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      renderItem={renderEntry}
+      itemGap={0}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  spacer: { height: spacing.md },
+});

@@ -39,3 +39,8 @@ div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* An inactive tab stays mounted behind the active one. */
+div[style*='z-index: -1'] > div[aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -1,0 +1,40 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { stripVTControlCharacters } from 'node:util';
+
+const URL_PATTERN = /(http:\/\/127\.0\.0\.1:\d+)\D/;
+
+export interface ServerProcess {
+  url: string;
+  /** Resolves to everything the process printed. */
+  stop(): Promise<string>;
+}
+
+/** Runs Node with `nodeArguments` and resolves when the process prints its loopback URL. */
+export function startServerProcess(
+  nodeArguments: string[],
+  cwd: string,
+  env: NodeJS.ProcessEnv = {},
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArguments, { cwd, env: { ...process.env, ...env } });
+  const closed = once(child, 'close');
+  process.once('exit', () => child.kill('SIGKILL'));
+  let output = '';
+
+  const stop = async (): Promise<string> => {
+    child.kill('SIGKILL');
+    await closed;
+    return output;
+  };
+
+  return new Promise((resolve, reject) => {
+    const appendOutput = (chunk: Buffer): void => {
+      output += stripVTControlCharacters(chunk.toString());
+      const url = URL_PATTERN.exec(output)?.[1];
+      if (url) resolve({ url, stop });
+    };
+    child.stdout.on('data', appendOutput);
+    child.stderr.on('data', appendOutput);
+    closed.then(() => reject(new Error(`${nodeArguments.join(' ')} exited:\n${output}`)), reject);
+  });
+}

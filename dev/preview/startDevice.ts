@@ -41,7 +41,9 @@ export async function startDevice(): Promise<PreviewHandle> {
   const services = createBrowserServices(storage.createMap, launchOptions.apiUrl);
   if (pendingSampleData) {
     saveSettings({ pendingSampleData: null });
-    await Object.values(sampleDataModules)[0]?.loadSampleData(services, pendingSampleData);
+    const [sampleData] = Object.values(sampleDataModules);
+    if (!sampleData) throw new Error('dev/sampleData/loadSampleData.ts is missing');
+    await sampleData.loadSampleData(services, pendingSampleData);
     await storage.flush();
   }
   applySettings(services);

@@ -6,6 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
@@ -44,12 +45,13 @@ export function Slider({
     if (nextValue !== value) onChange(nextValue);
   }
 
-  const gestureConfig = { runOnJS: true, disableReanimated: true };
-  const moveThumb = ({ x }: { x: number }): void =>
-    changeValue(min + ((x - thumbSize / 2) / trackWidth) * (max - min));
+  const moveThumb = ({ x }: { x: number }): void => {
+    'worklet';
+    scheduleOnRN(changeValue, min + ((x - thumbSize / 2) / trackWidth) * (max - min));
+  };
   const gesture = useCompetingGestures(
-    usePanGesture({ ...gestureConfig, activeOffsetX: [-4, 4], onUpdate: moveThumb }),
-    useTapGesture({ ...gestureConfig, onActivate: moveThumb }),
+    usePanGesture({ activeOffsetX: [-4, 4], onUpdate: moveThumb }),
+    useTapGesture({ onActivate: moveThumb }),
   );
 
   return (

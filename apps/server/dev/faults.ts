@@ -23,7 +23,7 @@ export function createFaultRouter(): Router {
 
   router.use(async (request, _response, next) => {
     const { delayMs, offline, serverError } = faults;
-    if (delayMs > 0) await setTimeout(delayMs);
+    if (delayMs > 0) await setTimeout(delayMs, undefined, { ref: false });
     if (offline) request.socket.destroy();
     else if (serverError) next(new ApiError('internal_error', 'The serverError switch is on.'));
     else next();

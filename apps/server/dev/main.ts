@@ -5,6 +5,7 @@ import { connectDatabase, migrateDatabase } from '../src/database/connection';
 import type { Dependencies } from '../src/dependencies';
 import { startHttpServer, waitForShutdownSignal } from '../src/httpServer';
 import { createLogger } from '../src/logger';
+import { scheduleMaintenance } from '../src/services/maintenance';
 import { cannedModel } from './cannedModel';
 import { createDevApp } from './createDevApp';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './databaseAdministration';
@@ -42,11 +43,12 @@ async function runDevServer(): Promise<void> {
     assistantModel: cannedModel,
   };
   const server = await startHttpServer(createDevApp(dependencies, smtpCatcher), HOST, port);
+  const maintenance = scheduleMaintenance(dependencies);
   const url = `http://${HOST}:${server.port}`;
   console.log(`API listening on ${url} (sign-in mail at ${url}/dev/mail)`);
 
   await waitForShutdownSignal();
-  await server.close();
+  await Promise.all([server.close(), maintenance.stop()]);
   await Promise.all([smtpCatcher.close(), database.$client.end()]);
 }
 

@@ -2,6 +2,11 @@ import type { ErrorRequestHandler } from 'express';
 import { ApiError } from '../errors';
 import { describeError, type Logger } from '../logger';
 
+function isDisconnectError(error: unknown): boolean {
+  const { code } = error as NodeJS.ErrnoException;
+  return code === 'ECONNRESET' || code === 'ERR_STREAM_PREMATURE_CLOSE';
+}
+
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   // The router throws this for a path parameter with invalid percent-encoding.
@@ -11,8 +16,7 @@ function convertToApiError(error: unknown): ApiError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    // The client disconnected; nobody is left to answer.
-    if (request.socket.destroyed) return;
+    if (request.socket.destroyed && isDisconnectError(error)) return;
 
     const { status, code, message, retryAfterMs, cause } = convertToApiError(error);
     if (cause !== undefined) {

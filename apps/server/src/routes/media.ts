@@ -45,8 +45,7 @@ export const mediaRoutes: Route[] = [
     async (dependencies, { owner, params, response }) => {
       const { sizeBytes, content } = await openBlob(dependencies, owner, params.blobKey);
       response.type('application/octet-stream').set('Content-Length', String(sizeBytes));
-      // Content that is removed during the download fails the response instead of stalling it.
-      response.strictContentLength = true;
+
       await pipeline(content, response);
     },
   ),

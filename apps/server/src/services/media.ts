@@ -88,6 +88,21 @@ export async function uploadBlob(
   }
 }
 
+/** Content that is removed during a download must abort the response, not leave it waiting. */
+async function* requireLength(
+  content: AsyncIterable<Buffer>,
+  expectedBytes: number,
+): AsyncGenerator<Buffer> {
+  let actualBytes = 0;
+  for await (const buffer of content) {
+    actualBytes += buffer.length;
+    yield buffer;
+  }
+  if (actualBytes !== expectedBytes) {
+    throw new RangeError(`Read ${actualBytes} bytes of a blob of ${expectedBytes} bytes`);
+  }
+}
+
 export async function openBlob(
   { database, blobStorage }: Dependencies,
   owner: Owner,
@@ -95,7 +110,10 @@ export async function openBlob(
 ): Promise<BlobContent> {
   const [blob] = await findStoredBlobs(database, owner.id, [blobKey]);
   if (!blob) throw new ApiError('blob_not_found', 'No blob has this blobKey.');
-  return { sizeBytes: blob.sizeBytes, content: blobStorage.read(blob) };
+  return {
+    sizeBytes: blob.sizeBytes,
+    content: requireLength(blobStorage.read(blob), blob.sizeBytes),
+  };
 }
 
 /** Removes content before its row, so that an interrupted removal is repeated later. */

@@ -13,6 +13,7 @@ const untranspiledPackages = [
   'react-redux',
   '@reduxjs/toolkit',
   '@noble',
+  '@notifee',
 ];
 
 const commonConfig = {

@@ -53,6 +53,7 @@ function buildBundle(platform: PhonePlatform): void {
     'entry-file': 'index.js',
     'bundle-output': scriptPath,
     'sourcemap-output': sourceMapPath,
+    'assets-dest': path.join(INTERMEDIATE_DIRECTORY, platform),
   });
   assertNoDevModules(sourceMapPath);
   compileBytecode(scriptPath, outputPath);

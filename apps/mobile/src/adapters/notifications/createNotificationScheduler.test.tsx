@@ -9,7 +9,7 @@ import { MemoryKeyValueStore } from '../../../../../dev/fakes/MemoryKeyValueStor
 import { createNotificationScheduler } from './createNotificationScheduler';
 import { toNotifeeNotification } from './notifeeFormat';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
 const reminder = {
   id: 'task-1',

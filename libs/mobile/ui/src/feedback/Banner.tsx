@@ -13,9 +13,9 @@ import { useTheme } from '../theme/ThemeProvider';
 import { useAnnouncement } from './useAnnouncement';
 
 const tones = {
-  info: { color: 'accent', icon: Info },
-  warning: { color: 'warning', icon: TriangleAlert },
-  error: { color: 'danger', icon: CircleAlert },
+  info: { color: 'accent', tint: 'accent', icon: Info },
+  warning: { color: 'warning', tint: 'amber', icon: TriangleAlert },
+  error: { color: 'danger', tint: 'danger', icon: CircleAlert },
 } as const;
 
 interface BannerProps {
@@ -28,7 +28,7 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', title, message, icon, action }: BannerProps): ReactNode {
   const { colors } = useTheme();
-  const { color, icon: defaultIcon } = tones[tone];
+  const { color, tint, icon: defaultIcon } = tones[tone];
   const isError = tone === 'error';
   useAnnouncement(isError ? message : null);
   return (
@@ -36,8 +36,8 @@ export function Banner({ tone = 'info', title, message, icon, action }: BannerPr
       style={[
         styles.banner,
         {
-          backgroundColor: applyOpacity(colors[color], 0.09),
-          borderColor: applyOpacity(colors[color], 0.25),
+          backgroundColor: applyOpacity(colors[tint], 0.09),
+          borderColor: applyOpacity(colors[tint], 0.25),
         },
       ]}
     >

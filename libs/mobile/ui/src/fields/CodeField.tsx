@@ -48,6 +48,7 @@ export function CodeField({
         textContentType="oneTimeCode"
         onChangeText={handleChangeText}
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -65,6 +66,7 @@ export function CodeField({
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  input: { color: 'transparent' },
   cells: { gap: spacing.sm },
   cell: {
     flex: 1,

@@ -7,7 +7,10 @@ import { RowContent, type RowContentProps } from './RowContent';
 export interface ListRowProps
   extends
     RowContentProps,
-    Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'isDisabled'> {
+    Pick<
+      TouchableProps,
+      'role' | 'aria-label' | 'aria-checked' | 'accessibilityHint' | 'isDisabled'
+    > {
   onPress?: () => void;
   onLongPress?: () => void;
   /** A control such as a `Checkbox`, placed beside the pressable area rather than inside it. */
@@ -23,6 +26,7 @@ export function ListRow({
   role = 'button',
   'aria-label': label,
   'aria-checked': isChecked,
+  accessibilityHint,
   isDisabled,
   ...contentProps
 }: ListRowProps): ReactNode {
@@ -42,6 +46,7 @@ export function ListRow({
           role={role}
           aria-label={label}
           aria-checked={isChecked}
+          accessibilityHint={accessibilityHint}
           isDisabled={isDisabled}
           onPress={() => onPress()}
           onLongPress={onLongPress}

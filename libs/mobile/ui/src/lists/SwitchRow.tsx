@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
-import { lightColors } from '../theme/colors';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { durationsMs, radii } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { ListRow } from './ListRow';
+
+const thumbTravel = 20;
 
 interface SwitchRowProps {
   title: string;
@@ -13,24 +16,48 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+/** The whole row is the switch: one touch target and one screen-reader element. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
-      trailingControl={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          trackColor={{ false: colors.controlBorder, true: colors.accent }}
-          thumbColor={lightColors.surface}
-          style={styles.switch}
-        />
-      }
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={typeof rowProps.subtitle === 'string' ? rowProps.subtitle : undefined}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={<SwitchIndicator isOn={value} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ switch: { marginRight: 10 } });
+function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? thumbTravel : 0, { duration: durationsMs.fade }) }],
+  }));
+  return (
+    <View
+      style={[
+        styles.track,
+        {
+          backgroundColor: isOn ? colors.accent : colors.fill,
+          borderColor: isOn ? colors.accent : colors.controlBorder,
+        },
+      ]}
+    >
+      <Animated.View
+        style={[
+          styles.thumb,
+          { backgroundColor: isOn ? colors.onPrimary : colors.controlBorder },
+          thumbStyle,
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 50, height: 30, padding: 3, borderWidth: 1, borderRadius: radii.pill },
+  thumb: { width: 22, height: 22, borderRadius: radii.pill },
+});

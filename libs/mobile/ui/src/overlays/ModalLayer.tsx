@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { darkColors } from '../theme/colors';
 import { durationsMs } from '../theme/metrics';
 import { useIsContentCovered } from './ContentCoveredContext';
 
@@ -58,7 +59,8 @@ export function ModalLayer({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropOpacity={0.55}
+      backdropOpacity={0.6}
+      customBackdrop={<View style={styles.backdrop} />}
       deviceHeight={height}
       statusBarTranslucent
       useNativeDriver
@@ -81,4 +83,8 @@ export function ModalLayer({
   );
 }
 
-const styles = StyleSheet.create({ modal: { margin: 0 }, root: { flex: 1 } });
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  root: { flex: 1 },
+  backdrop: { flex: 1, backgroundColor: darkColors.background },
+});

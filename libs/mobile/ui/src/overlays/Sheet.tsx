@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { ConfirmOutlet, useDialogControls } from './ConfirmProvider';
@@ -32,13 +32,29 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const hostId = useId();
+  const { registerHost } = useDialogControls();
+  const [isPresented, setPresented] = useState(isVisible);
+  if (isVisible && !isPresented) setPresented(true);
+
+  // iOS presents a second modal only from inside the first, so an open sheet hosts the dialogs.
+  // One that is closing delays them until it has gone.
+  useEffect(
+    () => (isPresented ? registerHost(hostId) : undefined),
+    [isPresented, registerHost, hostId],
+  );
+
+  function handleHidden(): void {
+    setPresented(false);
+    onHidden?.();
+  }
+
   return (
     <ModalLayer
       label={title}
       transition="slide"
       isVisible={isVisible}
       onClose={onClose}
-      onHidden={onHidden}
+      onHidden={handleHidden}
     >
       <SheetPanel title={title} isFullHeight={layout === 'list'} onClose={onClose}>
         {layout === 'list' ? (
@@ -55,17 +71,9 @@ export function Sheet({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </SheetPanel>
-      <DialogHost hostId={hostId} />
       {isVisible && <ConfirmOutlet hostId={hostId} />}
     </ModalLayer>
   );
-}
-
-/** iOS presents a second modal only from inside the first, so an open sheet hosts dialogs. */
-function DialogHost({ hostId }: { hostId: string }): ReactNode {
-  const { registerHost } = useDialogControls();
-  useEffect(() => registerHost(hostId), [registerHost, hostId]);
-  return null;
 }
 
 const styles = StyleSheet.create({

@@ -12,10 +12,16 @@ const eyebrowOffset = 16;
 interface HeaderBarProps {
   header: ScreenHeader;
   isCollapsed: boolean;
+  actionsWidth: number;
   onActionsLayout: (width: number) => void;
 }
 
-export function HeaderBar({ header, isCollapsed, onActionsLayout }: HeaderBarProps): ReactNode {
+export function HeaderBar({
+  header,
+  isCollapsed,
+  actionsWidth,
+  onActionsLayout,
+}: HeaderBarProps): ReactNode {
   const styles = useStyles();
   const isCompact = getHeaderVariant(header) === 'compact';
   const isOverlay = isTitleBesideActions(header);
@@ -31,7 +37,7 @@ export function HeaderBar({ header, isCollapsed, onActionsLayout }: HeaderBarPro
   return (
     <View style={[styles.bar, isOverlay && styles.overlay]}>
       <Animated.View style={[styles.background, fadeStyle]} />
-      <View style={styles.side}>
+      <View style={[styles.side, (header.onCancel || header.back) && styles.leading]}>
         {header.onCancel ? (
           <HeaderButton label="Cancel" weight="regular" onPress={header.onCancel} />
         ) : (
@@ -50,7 +56,7 @@ export function HeaderBar({ header, isCollapsed, onActionsLayout }: HeaderBarPro
           {header.title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>
+      <View style={[styles.side, styles.trailing, { minWidth: actionsWidth }]}>
         <Animated.View
           onLayout={({ nativeEvent }) => onActionsLayout(nativeEvent.layout.width)}
           style={[styles.actions, actionsStyle]}
@@ -81,6 +87,7 @@ const useStyles = createStyles(({ colors, sizes }) => ({
     pointerEvents: 'none',
   },
   side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  leading: { minWidth: 92 },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, paddingHorizontal: 4 },
   actions: { flexDirection: 'row', alignItems: 'center' },

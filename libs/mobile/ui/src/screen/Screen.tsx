@@ -64,7 +64,12 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
         ]}
       >
         {header && (
-          <HeaderBar header={header} isCollapsed={isCollapsed} onActionsLayout={setActionsWidth} />
+          <HeaderBar
+            header={header}
+            isCollapsed={isCollapsed}
+            actionsWidth={actionsWidth}
+            onActionsLayout={setActionsWidth}
+          />
         )}
         <View style={styles.fill}>
           <ScreenContext

@@ -1,0 +1,4 @@
+export type BillsRouteParams = {
+  Bills: undefined;
+  BillEditor: { billId?: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type FinanceRouteParams = {
+  Finance: undefined;
+  TransactionEditor: { transactionId?: string; accountId?: string } | undefined;
+};

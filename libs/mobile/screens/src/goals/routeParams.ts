@@ -1,0 +1,4 @@
+export type GoalsRouteParams = {
+  GoalDetail: { goalId: string };
+  GoalEditor: { goalId?: string } | undefined;
+};

@@ -1,0 +1,5 @@
+export type HabitsRouteParams = {
+  GoalsAndHabits: undefined;
+  HabitDetail: { habitId: string };
+  HabitEditor: { habitId?: string } | undefined;
+};

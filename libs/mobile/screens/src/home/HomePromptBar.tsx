@@ -1,0 +1,46 @@
+import { createStyles, Icon, IconButton, Text, Touchable } from '@daykeep/ui';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../navigation/hooks';
+import { AddMenu } from './AddMenu';
+
+export function HomePromptBar(): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const [isMenuVisible, setMenuVisible] = useState(false);
+  return (
+    <View style={styles.bar}>
+      <Touchable role="button" onPress={() => navigation.navigate('Assistant')} style={styles.prompt}>
+        <Icon icon={Sparkles} color="accent" />
+        <Text color="textMuted" numberOfLines={1} style={styles.promptText}>
+          Ask about your day
+        </Text>
+      </Touchable>
+      <IconButton icon={Plus} label="Add" variant="primary" onPress={() => setMenuVisible(true)} />
+      <AddMenu isVisible={isMenuVisible} onClose={() => setMenuVisible(false)} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  prompt: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.field,
+    paddingLeft: spacing.md,
+  },
+  promptText: { flexShrink: 1 },
+}));

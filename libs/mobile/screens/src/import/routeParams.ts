@@ -1,0 +1,3 @@
+export type ImportRouteParams = {
+  Import: { kind?: 'statement' | 'passwords' | 'calendar' | 'notes' | 'tasks' } | undefined;
+};

@@ -1,0 +1,3 @@
+import type { RouteTable } from '../navigation/RouteTable';
+
+export const importRoutes: RouteTable = {};

@@ -1,0 +1,3 @@
+export type InsightsRouteParams = {
+  Insights: undefined;
+};

@@ -1,0 +1,5 @@
+export type NotesRouteParams = {
+  Notes: undefined;
+  NoteDetail: { noteId: string };
+  NoteEditor: { noteId?: string; title?: string } | undefined;
+};

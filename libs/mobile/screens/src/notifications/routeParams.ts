@@ -1,0 +1,4 @@
+export type NotificationsRouteParams = {
+  Notifications: undefined;
+  Reminders: undefined;
+};

@@ -1,0 +1,3 @@
+export type PasswordsRouteParams = {
+  Passwords: undefined;
+};

@@ -1,0 +1,3 @@
+export type ReportsRouteParams = {
+  Reports: undefined;
+};

@@ -1,0 +1,3 @@
+export type SearchRouteParams = {
+  Search: undefined;
+};

@@ -1,0 +1,3 @@
+export type SettingsRouteParams = {
+  Settings: undefined;
+};

@@ -1,3 +1,4 @@
+import type { SignIn } from '@daykeep/core/database';
 import type {
   BiometricOutcome,
   BiometricSensor,
@@ -8,6 +9,8 @@ const STORAGE_KEY = 'previewSettings';
 
 export interface SampleDataOptions {
   includeRecords: boolean;
+  /** Without it the device is offline only. */
+  signIn?: SignIn;
 }
 
 /** The state of the simulated device that is not the app's data. It survives a reload. */

@@ -1,19 +1,10 @@
-import type { PlatformServices } from '@daykeep/core/platform';
+import { loadSampleData } from '../sampleData/loadSampleData';
 import { applyTextScale } from './applyTextScale';
 import { readLaunchOptions, type LaunchOptions } from './launchOptions';
 import type { PreviewHandle } from './PreviewHandle';
-import {
-  hasSavedSettings,
-  readSettings,
-  saveSettings,
-  type SampleDataOptions,
-} from './previewSettings';
+import { hasSavedSettings, readSettings, saveSettings } from './previewSettings';
 import { createBrowserServices, type BrowserServices } from './services/createBrowserServices';
 import { DeviceStorage } from './services/DeviceStorage';
-
-const sampleDataModules = import.meta.glob<{
-  loadSampleData(services: PlatformServices, options: SampleDataOptions): Promise<void>;
-}>('../sampleData/loadSampleData.ts', { eager: true });
 
 function saveInitialSettings({ startTime, settings }: LaunchOptions): void {
   const clockOffsetMs = startTime ? new Date(startTime).getTime() - Date.now() : 0;
@@ -41,9 +32,7 @@ export async function startDevice(): Promise<PreviewHandle> {
   const services = createBrowserServices(storage.createMap, launchOptions.apiUrl);
   if (pendingSampleData) {
     saveSettings({ pendingSampleData: null });
-    const [sampleData] = Object.values(sampleDataModules);
-    if (!sampleData) throw new Error('dev/sampleData/loadSampleData.ts is missing');
-    await sampleData.loadSampleData(services, pendingSampleData);
+    await loadSampleData(services, pendingSampleData);
     await storage.flush();
   }
   applySettings(services);

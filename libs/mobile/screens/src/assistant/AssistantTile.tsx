@@ -5,5 +5,13 @@ import { useAppNavigation } from '../navigation/hooks';
 
 export function AssistantTile(): ReactNode {
   const navigation = useAppNavigation();
-  return <FeatureTile icon={Sparkles} color="accent" title="Assistant" subtitle="Plan your day" onPress={() => navigation.navigate('Assistant')} />;
+  return (
+    <FeatureTile
+      icon={Sparkles}
+      color="accent"
+      title="Assistant"
+      subtitle="Plan your day"
+      onPress={() => navigation.navigate('Assistant')}
+    />
+  );
 }

@@ -61,7 +61,9 @@ export function AppPasswordForm({
           setErrorMessage(null);
         }}
         onSubmitEditing={verifyAppPassword}
-        error={isWaiting ? `Too many tries. Try again in ${formatWait(waitSeconds)}.` : errorMessage}
+        error={
+          isWaiting ? `Too many tries. Try again in ${formatWait(waitSeconds)}.` : errorMessage
+        }
       />
       <Button
         label={submitLabel}

@@ -20,14 +20,25 @@ interface DateTimeRowProps {
 }
 
 /** An editor's row for a date or a time. */
-export function DateTimeRow({ title, mode, value, onChange, onClear }: DateTimeRowProps): ReactNode {
+export function DateTimeRow({
+  title,
+  mode,
+  value,
+  onChange,
+  onClear,
+}: DateTimeRowProps): ReactNode {
   const today = useToday();
   const { formatRelativeDate, formatTime } = useFormatter();
   const [isPromptVisible, setPromptVisible] = useState(false);
   const isDate = mode === 'date';
   const valueText = value && (isDate ? formatRelativeDate(value, today) : formatTime(value));
   const clearButton = value && onClear && (
-    <IconButton icon={X} color="textMuted" label={`Clear ${title.toLowerCase()}`} onPress={onClear} />
+    <IconButton
+      icon={X}
+      color="textMuted"
+      label={`Clear ${title.toLowerCase()}`}
+      onPress={onClear}
+    />
   );
 
   function openPrompt(): void {

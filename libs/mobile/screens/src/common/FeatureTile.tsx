@@ -11,7 +11,13 @@ interface FeatureTileProps {
 }
 
 /** One cell of the grid on More. */
-export function FeatureTile({ icon, color, title, subtitle, onPress }: FeatureTileProps): ReactNode {
+export function FeatureTile({
+  icon,
+  color,
+  title,
+  subtitle,
+  onPress,
+}: FeatureTileProps): ReactNode {
   return (
     <Card onPress={onPress} aria-label={`${title}, ${subtitle}`} style={styles.tile}>
       <IconTile icon={icon} color={color} />

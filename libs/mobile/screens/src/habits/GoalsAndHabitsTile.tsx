@@ -9,5 +9,13 @@ import { useAppNavigation } from '../navigation/hooks';
 export function GoalsAndHabitsTile(): ReactNode {
   const navigation = useAppNavigation();
   const habitCount = useAppSelector((state) => selectRecordCount(state, 'habit'));
-  return <FeatureTile icon={Target} color="green" title="Goals & Habits" subtitle={formatCount(habitCount, 'habit')} onPress={() => navigation.navigate('GoalsAndHabits')} />;
+  return (
+    <FeatureTile
+      icon={Target}
+      color="green"
+      title="Goals & Habits"
+      subtitle={formatCount(habitCount, 'habit')}
+      onPress={() => navigation.navigate('GoalsAndHabits')}
+    />
+  );
 }

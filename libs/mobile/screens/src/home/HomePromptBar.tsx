@@ -12,7 +12,11 @@ export function HomePromptBar(): ReactNode {
   const [isMenuVisible, setMenuVisible] = useState(false);
   return (
     <View style={styles.bar}>
-      <Touchable role="button" onPress={() => navigation.navigate('Assistant')} style={styles.prompt}>
+      <Touchable
+        role="button"
+        onPress={() => navigation.navigate('Assistant')}
+        style={styles.prompt}
+      >
         <Icon icon={Sparkles} color="accent" />
         <Text color="textMuted" numberOfLines={1} style={styles.promptText}>
           Ask about your day

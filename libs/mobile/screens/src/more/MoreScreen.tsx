@@ -23,14 +23,32 @@ export function MoreScreen(): ReactNode {
     <Screen header={{ title: 'More', actions: <SearchButton /> }}>
       <ScrollBody {...refreshProps}>
         <Stack gap="sm">
-          <Inline align="stretch"><NotesTile /><GoalsAndHabitsTile /></Inline>
-          <Inline align="stretch"><VaultTile /><PasswordsTile /></Inline>
-          <Inline align="stretch"><AssistantTile /><ReportsTile /></Inline>
+          <Inline align="stretch">
+            <NotesTile />
+            <GoalsAndHabitsTile />
+          </Inline>
+          <Inline align="stretch">
+            <VaultTile />
+            <PasswordsTile />
+          </Inline>
+          <Inline align="stretch">
+            <AssistantTile />
+            <ReportsTile />
+          </Inline>
         </Stack>
         <RowGroup>
           <NotificationsRow />
-          <ListRow title="Settings" leading={<IconTile icon={Settings} color="slate" />} hasChevron onPress={() => navigation.navigate('Settings')} />
-          <ListRow title="Lock now" leading={<IconTile icon={Lock} color="secure" />} onPress={lock} />
+          <ListRow
+            title="Settings"
+            leading={<IconTile icon={Settings} color="slate" />}
+            hasChevron
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <ListRow
+            title="Lock now"
+            leading={<IconTile icon={Lock} color="secure" />}
+            onPress={lock}
+          />
         </RowGroup>
         <SyncStatusLine />
       </ScrollBody>

@@ -29,6 +29,22 @@ export type RouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Home: undefined;
   More: undefined;
-} & AssistantRouteParams & BackupRouteParams & BillsRouteParams & CalendarRouteParams & FinanceRouteParams & GoalsRouteParams & HabitsRouteParams & ImportRouteParams & InsightsRouteParams & NotesRouteParams & NotificationsRouteParams & PasswordsRouteParams & ReportsRouteParams & SearchRouteParams & SettingsRouteParams & TasksRouteParams & VaultRouteParams;
+} & AssistantRouteParams &
+  BackupRouteParams &
+  BillsRouteParams &
+  CalendarRouteParams &
+  FinanceRouteParams &
+  GoalsRouteParams &
+  HabitsRouteParams &
+  ImportRouteParams &
+  InsightsRouteParams &
+  NotesRouteParams &
+  NotificationsRouteParams &
+  PasswordsRouteParams &
+  ReportsRouteParams &
+  SearchRouteParams &
+  SettingsRouteParams &
+  TasksRouteParams &
+  VaultRouteParams;
 
 export type RouteName = keyof RouteParams;

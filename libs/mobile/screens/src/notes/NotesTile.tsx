@@ -9,5 +9,13 @@ import { useAppNavigation } from '../navigation/hooks';
 export function NotesTile(): ReactNode {
   const navigation = useAppNavigation();
   const noteCount = useAppSelector((state) => selectRecordCount(state, 'note'));
-  return <FeatureTile icon={NotebookPen} color="amber" title="Notes" subtitle={formatCount(noteCount, 'note')} onPress={() => navigation.navigate('Notes')} />;
+  return (
+    <FeatureTile
+      icon={NotebookPen}
+      color="amber"
+      title="Notes"
+      subtitle={formatCount(noteCount, 'note')}
+      onPress={() => navigation.navigate('Notes')}
+    />
+  );
 }

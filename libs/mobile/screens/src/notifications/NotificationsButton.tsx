@@ -5,5 +5,11 @@ import { useAppNavigation } from '../navigation/hooks';
 
 export function NotificationsButton(): ReactNode {
   const navigation = useAppNavigation();
-  return <IconButton icon={Bell} label="Notifications" onPress={() => navigation.navigate('Notifications')} />;
+  return (
+    <IconButton
+      icon={Bell}
+      label="Notifications"
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
 }

@@ -5,5 +5,12 @@ import { useAppNavigation } from '../navigation/hooks';
 
 export function NotificationsRow(): ReactNode {
   const navigation = useAppNavigation();
-  return <ListRow title="Notifications" leading={<IconTile icon={Bell} color="slate" />} hasChevron onPress={() => navigation.navigate('Notifications')} />;
+  return (
+    <ListRow
+      title="Notifications"
+      leading={<IconTile icon={Bell} color="slate" />}
+      hasChevron
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
 }

@@ -5,5 +5,13 @@ import { useAppNavigation } from '../navigation/hooks';
 
 export function PasswordsTile(): ReactNode {
   const navigation = useAppNavigation();
-  return <FeatureTile icon={KeyRound} color="secure" title="Passwords" subtitle="Locked" onPress={() => navigation.navigate('Passwords')} />;
+  return (
+    <FeatureTile
+      icon={KeyRound}
+      color="secure"
+      title="Passwords"
+      subtitle="Locked"
+      onPress={() => navigation.navigate('Passwords')}
+    />
+  );
 }

@@ -5,5 +5,13 @@ import { useAppNavigation } from '../navigation/hooks';
 
 export function ReportsTile(): ReactNode {
   const navigation = useAppNavigation();
-  return <FeatureTile icon={ChartColumn} color="blue" title="Reports" subtitle="Today, goals, exports" onPress={() => navigation.navigate('Reports')} />;
+  return (
+    <FeatureTile
+      icon={ChartColumn}
+      color="blue"
+      title="Reports"
+      subtitle="Today, goals, exports"
+      onPress={() => navigation.navigate('Reports')}
+    />
+  );
 }

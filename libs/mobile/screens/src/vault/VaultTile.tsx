@@ -9,5 +9,13 @@ import { useAppNavigation } from '../navigation/hooks';
 export function VaultTile(): ReactNode {
   const navigation = useAppNavigation();
   const documentCount = useAppSelector((state) => selectRecordCount(state, 'document'));
-  return <FeatureTile icon={FolderLock} color="secure" title="Vault" subtitle={formatCount(documentCount, 'document')} onPress={() => navigation.navigate('Vault')} />;
+  return (
+    <FeatureTile
+      icon={FolderLock}
+      color="secure"
+      title="Vault"
+      subtitle={formatCount(documentCount, 'document')}
+      onPress={() => navigation.navigate('Vault')}
+    />
+  );
 }

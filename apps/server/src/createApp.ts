@@ -1,12 +1,17 @@
 import { constants } from 'node:zlib';
 import compression from 'compression';
-import express, { type Express } from 'express';
+import express, { type Express, type Request, type Response } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies';
 import { ApiError } from './errors';
 import { createErrorHandler } from './middleware/errorHandler';
 import { createRateLimiter } from './middleware/rateLimit';
 import { routes } from './routes';
+
+/** Blobs are ciphertext, and compressing them would also drop their Content-Length. */
+function isJsonResponse(_request: Request, response: Response): boolean {
+  return response.get('Content-Type')?.startsWith('application/json') ?? false;
+}
 
 export function createApp(dependencies: Dependencies): Express {
   const { settings, logger } = dependencies;
@@ -21,7 +26,13 @@ export function createApp(dependencies: Dependencies): Express {
   });
   app.use(createRateLimiter(settings.clientLimits.requestsPerMinute));
   // Pages are mostly ciphertext and random ids, on which higher levels gain little.
-  app.use(compression({ level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }));
+  app.use(
+    compression({
+      filter: isJsonResponse,
+      level: 1,
+      brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    }),
+  );
 
   for (const { contract, createHandler } of routes) {
     const expressPath = contract.path.replace(/\{(\w+)\}/g, ':$1');

@@ -34,6 +34,14 @@ describe.each(setUpBlobBackends(database))(
       expect(content.equals((await device.download(blobKey)).body)).toBe(true);
     });
 
+    it('sends a blob uncompressed, with its length', async () => {
+      await device.upload(blobKey, Buffer.alloc(4096)).expect(204);
+
+      const { headers } = await device.download(blobKey).set('Accept-Encoding', 'gzip');
+
+      expect(headers['content-length']).toBe('4096');
+    });
+
     it('refuses a declared length over the limit before the body arrives', async () => {
       expect(await waitForStatus(openRequest(device, 'PUT', blobUrl, LIMIT_BYTES + 1))).toBe(413);
     });

@@ -22,13 +22,18 @@ function requireActiveOwner<Row extends OwnerRow>(row: Row | undefined): Row & A
   return { ...row, email: row.email };
 }
 
-export async function getOwner(executor: Executor, ownerId: string): Promise<Owner> {
-  const [row] = await executor
+/** Every authorized request reads its owner, so the statement is prepared once. */
+export function prepareOwnerQuery(executor: Executor): (ownerId: string) => Promise<Owner> {
+  const query = executor
     .select({ ...getTableColumns(owners), syncEpoch: currentSyncEpoch })
     .from(owners)
-    .where(eq(owners.id, ownerId));
-  const owner = requireActiveOwner(row);
-  return { ...owner, syncEpoch: owner.syncEpoch ?? (await ensureSyncEpoch(executor)) };
+    .where(eq(owners.id, sql.placeholder('ownerId')))
+    .prepare('get_owner');
+  return async (ownerId) => {
+    const [row] = await query.execute({ ownerId });
+    const owner = requireActiveOwner(row);
+    return { ...owner, syncEpoch: owner.syncEpoch ?? (await ensureSyncEpoch(executor)) };
+  };
 }
 
 /** Serializes every write to one owner's records and blobs, across instances. */

@@ -1,17 +1,20 @@
 import type { Request } from 'express';
-import { getOwner, type Owner } from '../database/owners';
+import { prepareOwnerQuery, type Owner } from '../database/owners';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
-import { verifyAccessToken } from '../services/tokens';
+import { createAccessTokenVerifier } from '../services/tokens';
 
 export const SYNC_KEY_HEADER = 'X-Sync-Key-Id';
 
-export async function authenticateOwner(
+export function createAuthenticator(
   dependencies: Dependencies,
-  request: Request,
-): Promise<Owner> {
-  const accessToken = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
-  return getOwner(dependencies.database, await verifyAccessToken(dependencies, accessToken));
+): (request: Request) => Promise<Owner> {
+  const verifyAccessToken = createAccessTokenVerifier(dependencies);
+  const getOwner = prepareOwnerQuery(dependencies.database);
+  return async (request) => {
+    const accessToken = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
+    return getOwner(await verifyAccessToken(accessToken));
+  };
 }
 
 /** Keeps out ciphertext that the account's other devices could not decrypt. */

@@ -3,7 +3,7 @@ import type { ZodObject, ZodType } from 'zod';
 import type { Owner } from '../database/owners';
 import type { Dependencies } from '../dependencies';
 import { ApiError, type ErrorCode } from '../errors';
-import { authenticateOwner, requireSyncKey } from '../middleware/authenticate';
+import { createAuthenticator, requireSyncKey } from '../middleware/authenticate';
 import { createJsonReader } from '../middleware/jsonBody';
 import { KIB } from '../sync/limits';
 
@@ -74,12 +74,13 @@ export function defineRoute<RouteAccess extends Access, Body, Query, Params, Res
   ) => NoInfer<Result | Promise<Result>>,
 ): Route {
   const readJson = createJsonReader(contract.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES);
-  return {
-    contract,
-    createHandler: (dependencies) => async (request, response) => {
+
+  function createHandler(dependencies: Dependencies): RequestHandler {
+    const authenticate =
+      contract.access === 'public' ? undefined : createAuthenticator(dependencies);
+    return async (request, response) => {
       // Authentication comes first, so that an anonymous request's large body is never parsed.
-      const owner =
-        contract.access === 'public' ? undefined : await authenticateOwner(dependencies, request);
+      const owner = await authenticate?.(request);
       if (owner && contract.access === 'syncKey') requireSyncKey(owner, request);
 
       const input = {
@@ -94,6 +95,8 @@ export function defineRoute<RouteAccess extends Access, Body, Query, Params, Res
 
       if (contract.result) response.json(result);
       else if (contract.stream !== 'response') response.status(204).end();
-    },
-  };
+    };
+  }
+
+  return { contract, createHandler };
 }

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
@@ -35,24 +35,29 @@ export function signAccessToken(
     .sign(Buffer.from(settings.authSecret));
 }
 
-/** Returns the token's owner id. */
-export async function verifyAccessToken(
-  { settings, clock }: TokenDependencies,
-  accessToken: string,
-): Promise<string> {
-  try {
-    const { payload } = await jwtVerify<{ sub: string }>(
-      accessToken,
-      Buffer.from(settings.authSecret),
-      {
+/** The returned function resolves to the token's owner id. The key is imported only once. */
+export function createAccessTokenVerifier({
+  settings,
+  clock,
+}: TokenDependencies): (accessToken: string) => Promise<string> {
+  const key = subtle.importKey(
+    'raw',
+    Buffer.from(settings.authSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['verify'],
+  );
+  return async (accessToken) => {
+    try {
+      const { payload } = await jwtVerify<{ sub: string }>(accessToken, await key, {
         algorithms: [ALGORITHM],
         requiredClaims: ['sub', 'exp'],
         currentDate: new Date(clock.now()),
-      },
-    );
-    return payload.sub;
-  } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error;
-    throw new ApiError('unauthorized', 'The access token is missing, invalid or expired.');
-  }
+      });
+      return payload.sub;
+    } catch (error) {
+      if (!(error instanceof errors.JOSEError)) throw error;
+      throw new ApiError('unauthorized', 'The access token is missing, invalid or expired.');
+    }
+  };
 }

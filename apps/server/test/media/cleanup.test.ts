@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { insertUpload } from '../../src/database/blobs';
-import { getOwner } from '../../src/database/owners';
+import { prepareOwnerQuery } from '../../src/database/owners';
 import { runMaintenance } from '../../src/services/maintenance';
 import { DAY_MS } from '../../src/sync/limits';
 import { setUpBlobBackends } from '../support/blobBackends';
@@ -59,7 +59,8 @@ describe.each(setUpBlobBackends(database))(
       await runMaintenanceAfter(1);
 
       expect(await hasContent(device.session.ownerId)).toBe(false);
-      expect(await getOwner(database, device.session.ownerId)).toMatchObject({ storageBytes: 256 });
+      const getOwner = prepareOwnerQuery(database);
+      expect(await getOwner(device.session.ownerId)).toMatchObject({ storageBytes: 256 });
     });
 
     it("keeps a purged record's blob while a conflict copy refers to it", async () => {

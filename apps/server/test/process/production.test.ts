@@ -63,7 +63,7 @@ it('finishes a push in flight on SIGTERM and exits with 0', async () => {
   const device = await createAccount(server);
   const block = await blockNoteWrites(database);
   const push = device.push(...createBatch());
-  await block.waitForBlockedWrite();
+  await block.waitForBlockedWrites(1);
 
   server.child.kill('SIGTERM');
   await server.waitForOutput(/Shutting down/);
@@ -87,7 +87,7 @@ it('loses and duplicates nothing when killed in the middle of a push', async () 
   const batch = createBatch();
   const block = await blockNoteWrites(database);
   const push = device.push(...batch).catch(() => 'disconnected');
-  await block.waitForBlockedWrite();
+  await block.waitForBlockedWrites(1);
 
   server.child.kill('SIGKILL');
   expect(await push).toBe('disconnected');
@@ -106,7 +106,7 @@ it('survives a database restart in the middle of a push, and logs no ciphertext'
     const batch = createBatch();
     const block = await blockNoteWrites(database);
     const pushFailure = device.request('post', '/sync/push').send(batch).then(describeFailure);
-    await block.waitForBlockedWrite();
+    await block.waitForBlockedWrites(1);
 
     proxy.setOnline(false);
     await block.release();

@@ -53,7 +53,8 @@ export async function dumpRows(database: Database): Promise<string[]> {
 }
 
 export interface WriteBlock {
-  waitForBlockedWrite(): Promise<void>;
+  /** Resolves when `count` transactions are waiting for a lock. */
+  waitForBlockedWrites(count: number): Promise<void>;
   release(): Promise<void>;
 }
 
@@ -62,12 +63,12 @@ export async function blockNoteWrites(database: Database): Promise<WriteBlock> {
   const client = await database.$client.connect();
   await client.query('begin; lock table note_records in share mode');
   return {
-    waitForBlockedWrite: () =>
+    waitForBlockedWrites: (count) =>
       waitUntil(async () => {
-        const { rowCount } = await client.query(`
-          select from pg_locks where relation = 'note_records'::regclass and not granted
-          and database = (select oid from pg_database where datname = current_database())`);
-        return Boolean(rowCount);
+        const { rows } = await database.execute(sql`
+          select from pg_stat_activity
+          where datname = current_database() and wait_event_type = 'Lock'`);
+        return rows.length >= count;
       }),
     async release() {
       await client.query('rollback');

@@ -1,6 +1,6 @@
 import { createAccount, createDevice, describeFailure, type Device } from '../support/device';
 import { createCiphertext, createEdit, createEnvelope } from '../support/fixtures';
-import { setUpTestDatabase } from '../support/testDatabase';
+import { blockNoteWrites, setUpTestDatabase } from '../support/testDatabase';
 import { startTestServer } from '../support/testServer';
 import { MIB } from '../../src/sync/limits';
 
@@ -48,15 +48,17 @@ it('skips no record when pushes and pulls race across two instances', async () =
   expect(new Set(pulledIds).size).toBe(160);
 });
 
-it('keeps every one of several simultaneous edits of a note', async () => {
+it('keeps both of two simultaneous edits of a note', async () => {
   const [firstDevice, secondDevice] = await connectToTwoInstances();
   const base = createEnvelope();
   await firstDevice.push(base);
-  const edits = Array.from({ length: 6 }, () => createEdit(base));
+  const edits = [createEdit(base), createEdit(base)];
+  const block = await blockNoteWrites(database);
 
-  await Promise.all(
-    edits.map((edit, index) => (index % 2 === 0 ? firstDevice : secondDevice).push(edit)),
-  );
+  const pushes = [firstDevice.push(edits[0]), secondDevice.push(edits[1])];
+  await block.waitForBlockedWrites(2);
+  await block.release();
+  await Promise.all(pushes);
 
   const storedCiphertexts = (await firstDevice.pullAll()).map(({ ciphertext }) => ciphertext);
   expect(storedCiphertexts.sort()).toEqual(edits.map(({ ciphertext }) => ciphertext).sort());

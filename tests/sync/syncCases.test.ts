@@ -1,3 +1,4 @@
+import { ApiError } from '@daykeep/api-client';
 import { purgeDeletedRecords } from '@daykeep/core/records';
 import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
 import { createInMemorySyncServer } from '../../apps/server/dev/inMemorySyncServer';
@@ -203,4 +204,18 @@ test('a restored server gets back the versions that it lost', async () => {
   await synchronizeInOrder(...phones);
 
   expect(listValues(phones[1], 'note', 'body')).toEqual(['three', 'two']);
+});
+
+test('a batch that the server finds too large is sent in parts', async () => {
+  const { phones } = await setUpPhones([0]);
+  const [phone] = phones;
+  ['One', 'Two', 'Three'].forEach((title) => phone.records.create('task', { title }));
+  const pushRecords = async (envelopes) => {
+    if (envelopes.length > 1) throw new ApiError('payload_too_large');
+    return phone.transport.pushRecords(envelopes);
+  };
+
+  await phone.synchronize({ pushRecords });
+
+  expect(phone.database.store.getPendingCount()).toBe(0);
 });

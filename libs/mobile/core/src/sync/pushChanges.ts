@@ -1,4 +1,4 @@
-import type { PushEnvelope } from '@daykeep/api-client';
+import { getApiErrorCode, type PushEnvelope } from '@daykeep/api-client';
 import { getRecordDefinition } from '@daykeep/domain/records';
 import { applyEnvelope } from './applyEnvelope';
 import { applyPushResult, type PushResult } from './applyPushResult';
@@ -23,7 +23,7 @@ export async function pushChanges(context: SyncContext): Promise<RejectionReason
       const { envelopes, consumedCount } = await prepareBatch(context, candidateIds);
       offset += consumedCount;
       if (envelopes.length === 0) continue;
-      for (const result of await sendBatch(context, envelopes)) {
+      for (const result of await sendOrSplitBatch(context, envelopes)) {
         if (result.status === 'rejected' && result.reason !== 'clock_ahead') {
           rejectionsById.set(result.id, result.reason);
         }
@@ -65,6 +65,21 @@ function prepareEnvelope(
     store.writeEntry({ type, record, pending: { ...pending, isSent: true } });
   }
   return codec.encryptRecord(type, pending.sentRecord ?? record, pending.baseVersionId);
+}
+
+/** The server also limits the size of the stored versions that a batch replaces. */
+async function sendOrSplitBatch(
+  context: SyncContext,
+  envelopes: PushEnvelope[],
+): Promise<PushResult[]> {
+  try {
+    return await sendBatch(context, envelopes);
+  } catch (error) {
+    if (getApiErrorCode(error) !== 'payload_too_large' || envelopes.length === 1) throw error;
+    const middleIndex = Math.ceil(envelopes.length / 2);
+    const firstResults = await sendOrSplitBatch(context, envelopes.slice(0, middleIndex));
+    return [...firstResults, ...(await sendOrSplitBatch(context, envelopes.slice(middleIndex)))];
+  }
 }
 
 async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promise<PushResult[]> {

@@ -1,1 +1,4 @@
+export * from './dueDate';
+export * from './projectProgress';
 export * from './records';
+export * from './taskOrder';

@@ -1,0 +1,3 @@
+export * from './projectSelectors';
+export * from './taskCompletion';
+export * from './taskSelectors';

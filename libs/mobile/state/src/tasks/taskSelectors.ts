@@ -1,0 +1,98 @@
+import { addLocalDays, parseLocalDate } from '@daykeep/domain/dates';
+import {
+  compareDoneTasks,
+  compareOpenTasks,
+  getDueDate,
+  OPEN_TASK_PARTITION,
+  type Task,
+} from '@daykeep/domain/tasks';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectToday } from '../environment';
+import {
+  memoizeByIdentity,
+  selectPartition,
+  selectRecords,
+  selectTable,
+  type RecordsState,
+} from '../records';
+import { createIncrementalSort } from './createIncrementalSort';
+
+type State = { records: RecordsState };
+
+const NO_TASKS: readonly Task[] = [];
+
+const selectTaskTable = (state: State) => selectTable(state, 'task');
+const sortDoneTasks = memoizeByIdentity((tasks: readonly Task[]) =>
+  [...tasks].sort(compareDoneTasks),
+);
+
+/** Tasks that are not done, those of archived projects included, in due order. */
+export const selectAllOpenTasks = createSelector(
+  [(state: State) => selectPartition(state, 'task', OPEN_TASK_PARTITION)],
+  createIncrementalSort(compareOpenTasks),
+);
+
+/** Tasks that are not done and not in an archived project, in due order. */
+export const selectOpenTasks = createSelector(
+  [selectAllOpenTasks, (state: State) => selectRecords(state, 'project')],
+  (tasks, projects): readonly Task[] => {
+    const archivedIds = new Set(projects.filter(({ archived }) => archived).map(({ id }) => id));
+    if (archivedIds.size === 0) return tasks;
+    return tasks.filter(({ projectId }) => !projectId || !archivedIds.has(projectId));
+  },
+);
+
+/** The most recently completed task is first. */
+export const selectDoneTasks = createSelector([selectTaskTable], (table): readonly Task[] => {
+  const months = Object.keys(table).filter((partition) => partition !== OPEN_TASK_PARTITION);
+  months.sort().reverse();
+  return NO_TASKS.concat(...months.map((month) => sortDoneTasks(table[month] ?? NO_TASKS)));
+});
+
+export const selectOpenTasksByDueDate = createSelector(
+  [selectOpenTasks],
+  (tasks): ReadonlyMap<string, readonly Task[]> => {
+    const tasksByDate = new Map<string, Task[]>();
+    for (const task of tasks) {
+      if (!task.dueAt) break;
+      const date = getDueDate(task.dueAt);
+      const tasksOnDate = tasksByDate.get(date);
+      if (tasksOnDate) tasksOnDate.push(task);
+      else tasksByDate.set(date, [task]);
+    }
+    return tasksByDate;
+  },
+);
+
+/** The open tasks that are due on the local `date`. */
+export function selectTasksDueOn(state: State, date: string): readonly Task[] {
+  return selectOpenTasksByDueDate(state).get(date) ?? NO_TASKS;
+}
+
+/** The open tasks that are overdue or due today. */
+export const selectTasksDueByToday = createSelector(
+  [selectOpenTasks, selectToday],
+  (tasks, today): readonly Task[] => {
+    const endIndex = tasks.findIndex(({ dueAt }) => !dueAt || getDueDate(dueAt) > today);
+    return tasks.slice(0, endIndex < 0 ? tasks.length : endIndex);
+  },
+);
+
+/** The tasks completed from the local `startDate` through `endDate`, most recent first. */
+export const selectTasksDoneBetween = createSelector(
+  [
+    selectTaskTable,
+    (_state: State, startDate: string) => startDate,
+    (_state: State, _startDate: string, endDate: string) => endDate,
+  ],
+  (table, startDate, endDate): readonly Task[] => {
+    const startTime = parseLocalDate(startDate).toISOString();
+    const endTime = parseLocalDate(addLocalDays(endDate, 1)).toISOString();
+    return Object.keys(table)
+      .filter((month) => month >= startTime.slice(0, 7) && month <= endTime.slice(0, 7))
+      .sort()
+      .reverse()
+      .flatMap((month) => sortDoneTasks(table[month] ?? NO_TASKS))
+      .filter(({ doneAt }) => doneAt !== null && doneAt >= startTime && doneAt < endTime);
+  },
+);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { positiveCentsSchema, signedCentsSchema } from '../money/amountSchemas';
+import { sumCents } from '../money/sumCents';
 import {
   colorSchema,
   createTextSchema,
@@ -50,23 +51,46 @@ const splitSchema = z.looseObject({
   categoryId: recordIdSchema.nullable(),
   amountCents: positiveCentsSchema,
 });
+export type Split = z.output<typeof splitSchema>;
 
-export const transactionSchema = z.looseObject({
-  accountId: recordIdSchema,
+const transactionFieldsSchema = z.looseObject({
+  accountId: z.guid('Choose an account.'),
   amountCents: positiveCentsSchema,
   type: z.enum(['income', 'expense', 'transfer', 'refund']),
   categoryId: recordIdSchema.nullable().default(null),
   date: localDateSchema,
   note: createTextSchema(1000).nullable().default(null),
   destinationAccountId: recordIdSchema.optional(),
+  /** Replaces `categoryId`. */
   splits: z.array(splitSchema).optional(),
+  /** An income or expense that only corrects a balance: it counts as neither income nor spending. */
+  isAdjustment: z.boolean().optional(),
   receiptDocumentId: recordIdSchema.optional(),
   /** Set on the payment of one occurrence of a bill. */
   occurrence: z.looseObject({ billId: recordIdSchema, date: localDateSchema }).optional(),
   /** Identifies the statement row that the transaction was imported from. */
   importKey: z.string().optional(),
 });
+
+export const transactionSchema = transactionFieldsSchema.superRefine((fields, context) => {
+  const addIssue = (fieldName: string, message: string): void =>
+    context.addIssue({ code: 'custom', path: [fieldName], message });
+
+  if (fields.type === 'transfer' && !fields.destinationAccountId) {
+    addIssue('destinationAccountId', 'Choose the account that the money goes to.');
+  }
+  if (fields.type === 'transfer' && fields.destinationAccountId === fields.accountId) {
+    addIssue('destinationAccountId', 'Choose two different accounts.');
+  }
+  if (
+    fields.splits &&
+    sumCents(fields.splits, (split) => split.amountCents) !== fields.amountCents
+  ) {
+    addIssue('splits', 'The parts must add up to the amount.');
+  }
+});
 export type Transaction = RecordWith<typeof transactionSchema>;
+export type TransactionType = Transaction['type'];
 
 export const transactionDefinition = defineRecord({
   schema: transactionSchema,

@@ -1,1 +1,4 @@
+export * from './amountInput';
 export * from './amountSchemas';
+export * from './parseAmountCents';
+export * from './sumCents';

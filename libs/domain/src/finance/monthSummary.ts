@@ -1,0 +1,86 @@
+import { countDaysInMonth } from '../dates';
+import { sumCents } from '../money';
+import { listActiveBudgets } from './budgets';
+import { resolveCategory, resolveCategoryId, type CategoryIndex } from './categoryIndex';
+import type { Budget, Category } from './records';
+import {
+  addToTotal,
+  foldByCategory,
+  type TransactionTotals,
+  type ValuesByCategoryId,
+} from './transactionTotals';
+
+export interface CategoryAmount {
+  /** Undefined for transactions without a category. */
+  category: Category | undefined;
+  amountCents: number;
+}
+
+export interface BudgetProgress {
+  limitCents: number;
+  spentCents: number;
+  /** Negative when the budget is exceeded. */
+  remainingCents: number;
+}
+
+export interface CategoryBudget extends BudgetProgress {
+  category: Category;
+}
+
+export interface MonthSummary {
+  month: string;
+  incomeCents: number;
+  /** Expenses less refunds, without transfers and adjustments. */
+  spendingCents: number;
+  /** One entry per day of the month. */
+  spendingCentsByDay: readonly number[];
+  /** Largest first. A category with more refunds than expenses is negative. */
+  spendingByCategory: CategoryAmount[];
+  incomeByCategory: CategoryAmount[];
+  /** By category name. */
+  budgets: CategoryBudget[];
+  /** The sum over budgeted categories, or null when there are none. */
+  totalBudget: BudgetProgress | null;
+}
+
+export function summarizeMonth(
+  month: string,
+  totals: TransactionTotals,
+  budgetRecords: readonly Budget[],
+  index: CategoryIndex,
+): MonthSummary {
+  const spendingById = foldByCategory(totals.spendingCentsByCategoryId, index);
+  const limitsById = new Map<string | null, number>();
+  for (const { categoryId, limitCents } of listActiveBudgets(budgetRecords, index, month)) {
+    addToTotal(limitsById, resolveCategoryId(index, categoryId), limitCents);
+  }
+  const budgets = index.categories.flatMap((category) => {
+    const limitCents = limitsById.get(category.id);
+    if (limitCents === undefined) return [];
+    return { category, ...getProgress(limitCents, spendingById.get(category.id) ?? 0) };
+  });
+  const totalBudget = getProgress(
+    sumCents(budgets, ({ limitCents }) => limitCents),
+    sumCents(budgets, ({ spentCents }) => spentCents),
+  );
+  return {
+    month,
+    incomeCents: totals.incomeCents,
+    spendingCents: totals.spendingCents,
+    spendingCentsByDay: totals.spendingCentsByDay.slice(0, countDaysInMonth(month)),
+    spendingByCategory: rankCategories(spendingById, index),
+    incomeByCategory: rankCategories(foldByCategory(totals.incomeCentsByCategoryId, index), index),
+    budgets,
+    totalBudget: budgets.length > 0 ? totalBudget : null,
+  };
+}
+
+function getProgress(limitCents: number, spentCents: number): BudgetProgress {
+  return { limitCents, spentCents, remainingCents: limitCents - spentCents };
+}
+
+function rankCategories(centsById: ValuesByCategoryId, index: CategoryIndex): CategoryAmount[] {
+  return [...centsById]
+    .map(([id, amountCents]) => ({ category: resolveCategory(index, id), amountCents }))
+    .sort((left, right) => right.amountCents - left.amountCents);
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { MAX_AMOUNT_CENTS } from './amountSchemas';
+import { parseAmountCents } from './parseAmountCents';
+
+const MAX_WHOLE_DIGIT_COUNT = String(MAX_AMOUNT_CENTS).length - 2;
+
+/** The schema of an amount field: it parses the text, then applies `centsSchema`. */
+export function createAmountTextSchema(
+  centsSchema: z.ZodType<number, number>,
+  decimalSeparator: string,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((text, context) => {
+      const cents = parseAmountCents(text, decimalSeparator);
+      if (cents !== null) return cents;
+      const message = text.trim()
+        ? `Enter an amount such as 12${decimalSeparator}50.`
+        : 'Enter an amount.';
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    })
+    .pipe(centsSchema);
+}
+
+/** Appends a digit or `decimalSeparator` to keypad text, unless the amount would be invalid. */
+export function appendAmountKey(text: string, key: string, decimalSeparator: string): string {
+  const [wholeText = '', fractionText] = text.split(decimalSeparator);
+  if (key === decimalSeparator) return fractionText === undefined ? (wholeText || '0') + key : text;
+  if (fractionText !== undefined) return fractionText.length < 2 ? text + key : text;
+  if (wholeText === '0') return key;
+  return wholeText.length < MAX_WHOLE_DIGIT_COUNT ? text + key : text;
+}

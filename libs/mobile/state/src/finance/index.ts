@@ -1,0 +1,4 @@
+export * from './categoryOperations';
+export * from './monthCaches';
+export * from './selectors';
+export * from './transactionSearch';

@@ -37,7 +37,12 @@ function createScreenProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...commonConfig, displayName: 'logic', testMatch: ['**/*.test.ts'], testEnvironment: 'node' },
+    {
+      ...commonConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: '<rootDir>/tests/timeZones/TimeZoneEnvironment.js',
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

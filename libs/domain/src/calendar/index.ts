@@ -1,1 +1,4 @@
+export * from './EventSeries';
+export * from './occurrences';
 export * from './records';
+export * from './reminderOffsets';

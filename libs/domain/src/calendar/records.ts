@@ -9,11 +9,10 @@ import {
   repeatRuleSchema,
 } from '../records/fieldSchemas';
 import { defineRecord, type RecordWith } from '../records/recordDefinition';
+import { reminderOffsetSchema } from './reminderOffsets';
 
 /** A local date for an all-day event, otherwise an instant. */
 const eventTimeSchema = z.union([localDateSchema, instantSchema]);
-
-const OFFSET_RANGE_MESSAGE = 'A reminder can be up to 7 days before the event.';
 
 export const eventSchema = z
   .looseObject({
@@ -24,9 +23,7 @@ export const eventSchema = z
     allDay: z.boolean(),
     /** The IANA zone whose wall-clock time a repeat keeps. Null for an all-day event. */
     timeZone: z.string().nullable().default(null),
-    reminderOffsetsMin: z
-      .array(z.int().min(0, OFFSET_RANGE_MESSAGE).max(10_080, OFFSET_RANGE_MESSAGE))
-      .default([]),
+    reminderOffsetsMin: z.array(reminderOffsetSchema).default([]),
     color: colorSchema.default('blue'),
     location: createTextSchema(500).nullable().default(null),
     notes: createTextSchema(20_000).nullable().default(null),
@@ -44,10 +41,13 @@ export const eventSchema = z
   });
 export type CalendarEvent = RecordWith<typeof eventSchema>;
 
+/** Holds repeating events and their replacements. Other events are partitioned by start month. */
+export const SERIES_PARTITION = 'series';
+
 export const eventDefinition = defineRecord({
   schema: eventSchema,
   getPartition: ({ repeatRule, occurrence, startAt }) =>
-    repeatRule || occurrence ? 'series' : startAt.slice(0, 7),
+    repeatRule || occurrence ? SERIES_PARTITION : startAt.slice(0, 7),
   getIdentity: ({ occurrence, importUid }) => {
     if (occurrence) return [occurrence.seriesId, occurrence.startAt];
     return importUid ? [importUid] : null;

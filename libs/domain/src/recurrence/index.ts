@@ -1,0 +1,6 @@
+export * from './describeRepeatRule';
+export * from './repeatChoice';
+export * from './repeatDates';
+export * from './repeatEnd';
+export * from './repeatRuleText';
+export { isValidRepeatRule } from './parseRule';

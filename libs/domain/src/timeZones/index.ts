@@ -1,0 +1,3 @@
+export * from './epochDays';
+export * from './wallClock';
+export { isValidTimeZone } from './zoneOffsets';

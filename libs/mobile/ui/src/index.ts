@@ -21,6 +21,7 @@ export { Logo } from './primitives/Logo';
 export { Inline, Stack } from './primitives/Stack';
 export { Text, type TextProps } from './primitives/Text';
 export { Touchable, type TouchableProps } from './primitives/Touchable';
+export { UserActivityContext, UserActivityView } from './primitives/userActivity';
 
 export { FormBody, ScrollBody, StaticBody } from './screen/bodies';
 export { HeaderButton } from './screen/HeaderButton';

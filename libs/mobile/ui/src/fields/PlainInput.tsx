@@ -1,5 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { UserActivityContext } from '../primitives/userActivity';
 import { useTheme } from '../theme/ThemeProvider';
 import { fonts, maxFontScale, typography } from '../theme/typography';
 
@@ -8,8 +9,9 @@ export interface PlainInputProps extends TextInputProps {
 }
 
 /** A themed text input without a frame, for editors and composers that draw their own. */
-export function PlainInput({ style, ...inputProps }: PlainInputProps): ReactNode {
+export function PlainInput({ style, onChange, ...inputProps }: PlainInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const reportActivity = useContext(UserActivityContext);
   return (
     <TextInput
       maxFontSizeMultiplier={maxFontScale}
@@ -18,6 +20,10 @@ export function PlainInput({ style, ...inputProps }: PlainInputProps): ReactNode
       keyboardAppearance={colorScheme}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
       {...inputProps}
+      onChange={(event) => {
+        reportActivity();
+        onChange?.(event);
+      }}
       style={[styles.input, { color: colors.text }, style]}
     />
   );

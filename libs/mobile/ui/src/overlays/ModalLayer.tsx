@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { UserActivityView } from '../primitives/userActivity';
 import { darkColors } from '../theme/colors';
 import { durationsMs } from '../theme/metrics';
 import { useIsContentCovered } from './ContentCoveredContext';
@@ -71,13 +72,15 @@ export function ModalLayer({
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={styles.root}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
+        <UserActivityView style={styles.root}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </UserActivityView>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../theme/metrics';
+import { UserActivityContext } from './userActivity';
 
 type AccessibilityActionProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 
@@ -26,15 +27,22 @@ export function Touchable({
   isDisabled,
   style,
   pressedStyle = styles.pressed,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const actionProps = useContext(AccessibilityActionsContext);
+  const reportActivity = useContext(UserActivityContext);
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
       {...actionProps}
       {...pressableProps}
+      onPress={(event) => {
+        // A screen reader presses a control without a touch event.
+        reportActivity();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         isDisabled && styles.disabled,

@@ -44,3 +44,8 @@ div[aria-hidden='true'][style*='display: none'] {
 div[style*='z-index: -1'] > div[aria-hidden='true'] {
   visibility: hidden;
 }
+
+/* On a phone, `aria-hidden` also stops focus from reaching the app under the lock screen. */
+#lockable-content[aria-hidden='true'] * {
+  visibility: hidden !important;
+}

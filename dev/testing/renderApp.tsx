@@ -1,9 +1,13 @@
 import type { LocalDatabase, SignIn } from '@daykeep/core/database';
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../apps/mobile/src/App';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { TestDateTimePicker } from '../fakes/TestDateTimePicker';
 import { setUpTestDevice } from '../setUpTestDevice';
+import { TEST_PIN } from '../testLogins';
+
+/** Hashing the PIN and loading the records can take seconds on a busy machine. */
+const START_TIMEOUT = { timeout: 20_000 };
 
 interface RenderOptions {
   services?: Partial<FakeServices>;
@@ -18,6 +22,22 @@ export async function renderApp(options: RenderOptions = {}): Promise<FakeServic
   const { database } = await setUpTestDevice(services, options.signIn);
   await options.seed?.(database, services);
   render(<App services={services} />);
-  await screen.findByRole('heading', { name: 'Today' });
+  await unlockApp();
+  await screen.findByRole('heading', { name: 'Today' }, START_TIMEOUT);
   return services;
+}
+
+/** Waits for the lock screen, enters the test PIN, and waits for the lock screen to go. */
+export async function unlockApp(): Promise<void> {
+  await screen.findByRole('heading', { name: 'Welcome back' }, START_TIMEOUT);
+  await enterPin(TEST_PIN);
+  await waitFor(() => {
+    if (screen.queryByText('Welcome back')) throw new Error('The lock screen is still shown');
+  }, START_TIMEOUT);
+}
+
+export async function enterPin(pin: string): Promise<void> {
+  for (const digit of pin) {
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: digit })));
+  }
 }

@@ -1,5 +1,6 @@
 import type { SignIn } from '@daykeep/core/database';
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
+import { TEST_PIN } from '../../dev/testLogins';
 import type { Device } from './Device';
 import type { Mailbox } from './Mailbox';
 import { getRunEnvironment } from './runEnvironment';
@@ -26,12 +27,23 @@ export async function startApp(
     sampleData: { includeRecords, signIn },
   });
   await unlockApp(device);
+  await expect(device.page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
   return device;
 }
 
-/** Enters the test PIN after a start or a reload, and waits for Home. */
-export async function unlockApp({ page }: Device): Promise<void> {
-  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+/** Waits for the lock screen, enters the PIN, and waits for the lock screen to go. */
+export async function unlockApp(device: Device, pin = TEST_PIN): Promise<void> {
+  await expect(getLockHeading(device)).toBeVisible();
+  await enterPin(device, pin);
+  await expect(getLockHeading(device)).toBeHidden();
+}
+
+export function getLockHeading({ page }: Device): Locator {
+  return page.getByRole('heading', { name: 'Welcome back' });
+}
+
+export async function enterPin({ page }: Device, pin: string): Promise<void> {
+  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
 }
 
 export function openTab(

@@ -1,2 +1,4 @@
 export * from './AttemptThrottle';
 export * from './Device';
+export * from './pin';
+export * from './SessionLock';

@@ -1,2 +1,4 @@
 export * from './deviceContext';
 export * from './useThrottleWait';
+export * from './readActiveKeyBundle';
+export * from './useBiometricSensor';

@@ -1,0 +1,2 @@
+export * from './hasTimedOut';
+export * from './pinLength';

@@ -1,0 +1,33 @@
+import { FormBody, Screen, Text } from '@daykeep/ui';
+import type { ReactNode } from 'react';
+import { useBackButton } from '../common/useBackButton';
+
+interface StepScreenProps {
+  /** Omit it when the body draws its own heading. */
+  title?: string;
+  eyebrow?: string;
+  description?: string;
+  onBack: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** One step of a flow that runs outside the navigator. */
+export function StepScreen({
+  title,
+  eyebrow,
+  description,
+  onBack,
+  footer,
+  children,
+}: StepScreenProps): ReactNode {
+  useBackButton(onBack);
+  return (
+    <Screen header={{ title, eyebrow, back: { label: 'Back', onPress: onBack } }} footer={footer}>
+      <FormBody>
+        {description ? <Text color="textMuted">{description}</Text> : null}
+        {children}
+      </FormBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { ApiError, getApiErrorCode } from '@daykeep/api-client';
+export * from './appPasswordSchema';
+export * from './signInRequests';
+export * from './signInSchema';

@@ -2,13 +2,33 @@ import { AccountApi, type TokenStore } from '@daykeep/api-client';
 import { DATABASE_INSTANCE_IDS, type DatabaseInstanceId, type Device } from '../device';
 import type { KeyBundle, SecretKey } from '../keys';
 import type { PlatformServices, SecureStore } from '../platform';
-import { createRecordIdDeriver, RecordRepository, RecordStore } from '../records';
+import {
+  createRecordIdDeriver,
+  RECORD_KEY_PREFIX,
+  RecordRepository,
+  RecordStore,
+} from '../records';
 import { createClosableStorage, StoredValue, type ClosableStorage } from '../storage';
-import { BlobUploadQueue, EnvelopeCodec, openSyncCheckpoint, type SyncContext } from '../sync';
+import {
+  BLOB_UPLOADS_KEY,
+  BlobUploadQueue,
+  EnvelopeCodec,
+  openSyncCheckpoint,
+  SYNC_CHECKPOINT_KEY,
+  type SyncContext,
+} from '../sync';
 
 const FORMAT_VERSION = '1';
 const FORMAT_VERSION_KEY = 'formatVersion';
 const KEYS_KEY = 'keys';
+const SYNC_SETTINGS_KEY = 'syncSettings';
+const CORE_KEYS = new Set([
+  FORMAT_VERSION_KEY,
+  KEYS_KEY,
+  SYNC_SETTINGS_KEY,
+  SYNC_CHECKPOINT_KEY,
+  BLOB_UPLOADS_KEY,
+]);
 
 export interface SignedInAccount {
   ownerId: string;
@@ -62,7 +82,7 @@ export async function openLocalDatabase(
     id: keys.get().bundle.syncKeyId,
     bytes: crypto.toBytes(encodedSyncKey, 'base64'),
   };
-  const syncSettings = new StoredValue<SyncSettings>(storage, 'syncSettings', {
+  const syncSettings = new StoredValue<SyncSettings>(storage, SYNC_SETTINGS_KEY, {
     account: null,
     syncEnabled: true,
     lastSyncAt: null,
@@ -123,16 +143,31 @@ export async function createLocalDatabase(
 
 /** Resolves to the id that is now free. */
 export async function deleteInactiveDatabase(
-  { keyValueStore, secureStore }: PlatformServices,
+  services: PlatformServices,
   device: Device,
 ): Promise<DatabaseInstanceId> {
   const [firstId, secondId] = DATABASE_INSTANCE_IDS;
   const instanceId = device.settings.get().activeInstanceId === firstId ? secondId : firstId;
-  keyValueStore.delete(instanceId);
-  for (const itemName of ['syncKey', 'accessToken', 'refreshToken']) {
-    await secureStore.remove(`${instanceId}.${itemName}`);
-  }
+  services.keyValueStore.delete(instanceId);
+  await services.secureStore.remove(`${instanceId}.syncKey`);
+  await removeTokens(services, instanceId);
   return instanceId;
+}
+
+export async function removeTokens(
+  { secureStore }: PlatformServices,
+  instanceId: DatabaseInstanceId,
+): Promise<void> {
+  await secureStore.remove(`${instanceId}.accessToken`);
+  await secureStore.remove(`${instanceId}.refreshToken`);
+}
+
+/** Copies what features keep in `storage` beside the records, keys and sync state. */
+export function copyFeatureSettings(source: LocalDatabase, target: LocalDatabase): void {
+  for (const key of source.storage.getAllKeys()) {
+    if (key.startsWith(RECORD_KEY_PREFIX) || CORE_KEYS.has(key)) continue;
+    target.storage.set(key, source.storage.getString(key) as string);
+  }
 }
 
 function createTokenStore(secureStore: SecureStore, instanceId: DatabaseInstanceId): TokenStore {

@@ -15,7 +15,7 @@ import type { RecordStore } from './RecordStore';
 import { validateRecordFields } from './validateRecordFields';
 
 /** The `updatedAt` of a generated record, so that any edit by the user wins over it. */
-const EARLIEST_TIME = new Date(0).toISOString();
+export const EARLIEST_TIME = new Date(0).toISOString();
 
 interface RecordRepositoryDependencies {
   store: RecordStore;

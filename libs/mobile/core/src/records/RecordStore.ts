@@ -31,6 +31,7 @@ export class RecordStore {
   private readonly entriesById = new Map<string, RecordEntry>();
   private readonly unloadedKeysById = new Map<string, string>();
   private readonly pendingIds = new Set<string>();
+  private readonly restorableEntriesById = new Map<string, RecordEntry>();
   private readonly listeners = new Set<RecordListener>();
   private batchedChangesById: Map<string, RecordChange> | null = null;
 
@@ -69,6 +70,11 @@ export class RecordStore {
   /** Deleted and purged entries are included. */
   listLoadedEntries(): RecordEntry[] {
     return [...this.entriesById.values()];
+  }
+
+  /** The loaded entries that are deleted and not purged. */
+  listRestorableEntries(): RecordEntry[] {
+    return [...this.restorableEntriesById.values()];
   }
 
   listPendingIds(): string[] {
@@ -155,6 +161,8 @@ export class RecordStore {
     this.unloadedKeysById.delete(id);
     if (entry.pending) this.pendingIds.add(id);
     else this.pendingIds.delete(id);
+    if (next || entry.isPurged) this.restorableEntriesById.delete(id);
+    else this.restorableEntriesById.set(id, entry);
   }
 }
 

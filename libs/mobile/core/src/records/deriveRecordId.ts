@@ -12,3 +12,8 @@ export function createRecordIdDeriver(crypto: CryptoService, syncKey: Uint8Array
     return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(12, 15)}-8${hex.slice(15, 18)}-${hex.slice(18, 30)}`;
   };
 }
+
+/** Checks the length and the version digit only. Random ids have version 4. */
+export function isDerivedRecordId(text: string): boolean {
+  return text.length === 36 && text.startsWith('-8', 13);
+}

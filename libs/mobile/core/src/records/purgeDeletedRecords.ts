@@ -9,8 +9,7 @@ export async function purgeDeletedRecords(
   { now, hasAccount }: { now: number; hasAccount: boolean },
 ): Promise<void> {
   const cutoffTime = new Date(now - DELETED_RETENTION_MS).toISOString();
-  const deletedEntries = store.listLoadedEntries().filter(({ record }) => record.deletedAt);
-  await store.forEachInBatches(deletedEntries, ({ record: { id } }) => {
+  await store.forEachInBatches(store.listRestorableEntries(), ({ record: { id } }) => {
     const entry = store.getEntry(id);
     if (!entry?.record.deletedAt || entry.record.deletedAt > cutoffTime) return;
     if (entry.isPurged || (entry.pending && hasAccount)) return;

@@ -1,6 +1,9 @@
 import type { KeyValueStore } from '../platform';
 import { StoredValue } from '../storage';
 
+export const SYNC_CHECKPOINT_KEY = 'syncCheckpoint';
+export const BLOB_UPLOADS_KEY = 'pendingBlobUploads';
+
 export interface SyncCheckpoint {
   cursor: number;
   syncEpoch: string | null;
@@ -11,7 +14,7 @@ export interface SyncCheckpoint {
 }
 
 export function openSyncCheckpoint(storage: KeyValueStore): StoredValue<SyncCheckpoint> {
-  return new StoredValue<SyncCheckpoint>(storage, 'syncCheckpoint', {
+  return new StoredValue<SyncCheckpoint>(storage, SYNC_CHECKPOINT_KEY, {
     cursor: 0,
     syncEpoch: null,
     cursorBeforeRestore: null,
@@ -25,7 +28,7 @@ export class BlobUploadQueue {
   readonly subscribe: (listener: () => void) => () => void;
 
   constructor(storage: KeyValueStore) {
-    this.value = new StoredValue(storage, 'pendingBlobUploads', { blobKeys: [] as string[] });
+    this.value = new StoredValue(storage, BLOB_UPLOADS_KEY, { blobKeys: [] as string[] });
     this.subscribe = this.value.subscribe;
   }
 

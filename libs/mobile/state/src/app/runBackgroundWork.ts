@@ -1,7 +1,7 @@
-import { purgeDeletedRecords } from '@daykeep/core/records';
 import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
 import type { SagaIterator } from 'redux-saga';
 import { call, delay, fork } from 'redux-saga/effects';
+import { purgeSaga } from '../settings/purgeSaga';
 import { syncSaga } from '../sync';
 import type { Runtime } from './Runtime';
 
@@ -14,7 +14,8 @@ export function* runBackgroundWork(runtime: Runtime): SagaIterator {
   } catch {
     return;
   }
-  yield fork(restartOnError, () => cleanUpDatabase(runtime));
+  yield fork(restartOnError, async () => retryUnreadableEnvelopes(runtime.database));
+  yield fork(restartOnError, () => purgeSaga(runtime.database));
   yield fork(restartOnError, () => syncSaga(runtime.database, runtime.synchronize));
 }
 
@@ -27,12 +28,4 @@ function* restartOnError(runJob: () => SagaIterator | Promise<void>): SagaIterat
       yield delay(RESTART_DELAY_MS);
     }
   }
-}
-
-async function cleanUpDatabase({ services, database }: Runtime): Promise<void> {
-  retryUnreadableEnvelopes(database);
-  await purgeDeletedRecords(database.store, {
-    now: services.clock.now() + database.checkpoint.get().serverOffsetMs,
-    hasAccount: database.syncSettings.get().account !== null,
-  });
 }

@@ -32,11 +32,12 @@ export function createSynchronizer(
     const { keyRevision, rejectionReasons } = await runSyncCycle(database, (pulledRecordCount) =>
       dispatch(pullProgressed(pulledRecordCount)),
     );
-    await refreshKeyBundle(database, keyRevision);
+    const hasSameRevision = keyRevision === database.keys.get().bundle.revision;
+    const keyBundleState = hasSameRevision ? 'current' : await refreshKeyBundle(database);
     if (rejectionReasons.includes('storage_limit')) return 'storageFull';
     if (rejectionReasons.includes('invalid_record')) return 'failed';
     database.syncSettings.update({ lastSyncAt: clock.now() });
-    return 'synced';
+    return keyBundleState === 'codeRequired' ? 'codeRequired' : 'synced';
   }
 
   function getFailureStatus(error: unknown): SyncStatus {

@@ -9,10 +9,14 @@ export type SyncStatus =
   | 'signInRequired'
   | 'accountDeleted'
   | 'storageFull'
+  /** The records are synced, but a restored server needs a code to take the app password. */
+  | 'codeRequired'
   | 'failed';
 
 export interface SyncSliceState {
   status: SyncStatus;
+  /** The outcome of the last cycle. Unlike `status`, it holds while the next one runs. */
+  lastOutcome: SyncStatus;
   pendingRecordCount: number;
   /** The progress of a download of several pages, or 0. */
   pulledRecordCount: number;
@@ -20,6 +24,7 @@ export interface SyncSliceState {
 
 const initialState: SyncSliceState = {
   status: 'disabled',
+  lastOutcome: 'disabled',
   pendingRecordCount: 0,
   pulledRecordCount: 0,
 };
@@ -30,6 +35,7 @@ const syncSlice = createSlice({
   reducers: {
     syncStatusChanged(state, { payload }: PayloadAction<SyncStatus>) {
       state.status = payload;
+      if (payload !== 'syncing') state.lastOutcome = payload;
       state.pulledRecordCount = 0;
     },
     pullProgressed(state, { payload }: PayloadAction<number>) {

@@ -1,0 +1,4 @@
+export * from './appPassword';
+export * from './createRecordRekeyer';
+export * from './joinAccount';
+export * from './leaveAccount';

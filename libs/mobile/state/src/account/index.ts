@@ -1,0 +1,2 @@
+export * from './getSyncCondition';
+export * from './useSyncOverview';

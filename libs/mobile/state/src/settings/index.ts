@@ -1,0 +1,2 @@
+export * from './deletedItems';
+export * from './useDeletedItems';

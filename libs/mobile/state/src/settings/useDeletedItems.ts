@@ -1,0 +1,12 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useNow, useRuntime } from '../app';
+import { listDeletedItems, type DeletedItem } from './deletedItems';
+
+/** `now` is on the server's clock, like the times of the records. */
+export function useDeletedItems(): { items: DeletedItem[]; now: number } {
+  const { store, checkpoint } = useRuntime().database;
+  const now = useNow() + checkpoint.get().serverOffsetMs;
+  const [entries, setEntries] = useState(() => store.listRestorableEntries());
+  useEffect(() => store.subscribe(() => setEntries(store.listRestorableEntries())), [store]);
+  return useMemo(() => ({ items: listDeletedItems(entries, now), now }), [entries, now]);
+}

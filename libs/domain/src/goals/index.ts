@@ -1,1 +1,5 @@
+export * from './goalForm';
+export * from './goalText';
+export * from './pace';
+export * from './progress';
 export * from './records';

@@ -1,1 +1,5 @@
+export * from './calendarDays';
+export * from './checkHistory';
 export * from './records';
+export * from './schedule';
+export * from './statistics';

@@ -5,16 +5,25 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { FeatureTile } from '../common/FeatureTile';
 import { useAppNavigation } from '../navigation/hooks';
+import { useHabitsToday } from './useHabitsToday';
 
 export function GoalsAndHabitsTile(): ReactNode {
   const navigation = useAppNavigation();
-  const habitCount = useAppSelector((state) => selectRecordCount(state, 'habit'));
+  const { activeCount, dueHabits, checkedCount } = useHabitsToday();
+  const goalCount = useAppSelector((state) => selectRecordCount(state, 'goal'));
+
+  function getSubtitle(): string {
+    if (dueHabits.length > 0) return `${checkedCount} of ${dueHabits.length} ticked today`;
+    if (activeCount > 0) return 'Nothing due today';
+    return goalCount > 0 ? formatCount(goalCount, 'goal') : 'Start a streak';
+  }
+
   return (
     <FeatureTile
       icon={Target}
       color="green"
       title="Goals & Habits"
-      subtitle={formatCount(habitCount, 'habit')}
+      subtitle={getSubtitle()}
       onPress={() => navigation.navigate('GoalsAndHabits')}
     />
   );

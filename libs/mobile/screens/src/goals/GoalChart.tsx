@@ -1,0 +1,80 @@
+import { formatGoalValue, type Goal } from '@daykeep/domain/goals';
+import { useAppSelector, useFormatter } from '@daykeep/state/app';
+import { selectGoalHistory, selectGoalProgress } from '@daykeep/state/goals';
+import { Inline, Stack, Text, useTheme } from '@daykeep/ui';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+
+const PLOT_HEIGHT = 120;
+const EDGE_SPACING = 5;
+
+/** The goal's history. The top line is the target, or the highest value if that is above it. */
+export function GoalChart({ goal }: { goal: Goal }): ReactNode {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const { target } = useAppSelector((state) => selectGoalProgress(state, goal));
+  const history = useAppSelector((state) => selectGoalHistory(state, goal));
+  const [width, setWidth] = useState(0);
+  const [firstPoint] = history;
+  if (!firstPoint) return null;
+
+  const values = history.map(({ value }) => value);
+  const minValue = Math.min(0, ...values);
+  const maxValue = Math.max(target, ...values);
+  const color = colors[goal.color];
+  const formatValue = (value: number): string => formatGoalValue(goal, value, formatter);
+  const startText = formatter.formatDate(firstPoint.date, 'dayMonthYear');
+  const label = `From ${formatValue(firstPoint.value)} on ${startText} to ${formatValue(values.at(-1) ?? 0)} today`;
+  return (
+    <Stack accessible role="img" aria-label={label} gap="none">
+      <Text variant="micro" color="textMuted">
+        {maxValue === target ? `Target ${formatValue(target)}` : formatValue(maxValue)}
+      </Text>
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.plot}>
+        {width > 0 && (
+          <LineChart
+            data={values.map((value, index) => ({
+              value: value - minValue,
+              hideDataPoint: index < values.length - 1,
+            }))}
+            width={width}
+            height={PLOT_HEIGHT}
+            maxValue={maxValue - minValue || 1}
+            noOfSections={2}
+            initialSpacing={EDGE_SPACING}
+            endSpacing={0}
+            spacing={(width - 2 * EDGE_SPACING) / (values.length - 1)}
+            disableScroll
+            hideYAxisText
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisLabelsHeight={0}
+            xAxisColor={colors.border}
+            rulesColor={colors.border}
+            areaChart
+            color={color}
+            thickness={2.5}
+            dataPointsColor={color}
+            dataPointsRadius={4}
+            startFillColor={color}
+            endFillColor={color}
+            startOpacity={0.22}
+            endOpacity={0.02}
+          />
+        )}
+      </View>
+      <Inline justify="space-between">
+        <Text variant="micro" color="textMuted">
+          {startText}
+        </Text>
+        <Text variant="micro" color="textMuted">
+          Today
+        </Text>
+      </Inline>
+    </Stack>
+  );
+}
+
+// The chart adds a margin above and below its plot.
+const styles = StyleSheet.create({ plot: { height: PLOT_HEIGHT + 20, overflow: 'hidden' } });

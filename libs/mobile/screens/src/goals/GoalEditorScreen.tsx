@@ -1,0 +1,96 @@
+import {
+  createGoalFormSchema,
+  formatNumberInput,
+  type Goal,
+  type GoalFormValues,
+} from '@daykeep/domain/goals';
+import { useFormatter, useRecordRepository, useRuntime } from '@daykeep/state/app';
+import { saveGoal } from '@daykeep/state/goals';
+import { ColorPicker, FormBody, HeaderButton, RowGroup, Screen } from '@daykeep/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { DateTimeRow } from '../common/DateTimeRow';
+import { FormTextField } from '../common/FormTextField';
+import { MissingRecordScreen } from '../common/MissingRecordScreen';
+import { useAttemptWrite } from '../common/useAttemptWrite';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useAppNavigation } from '../navigation/hooks';
+import type { ScreenProps } from '../navigation/RouteTable';
+import { GoalTrackingFields } from './GoalTrackingFields';
+
+export function GoalEditorScreen({ route }: ScreenProps<'GoalEditor'>): ReactNode {
+  const records = useRecordRepository();
+  const goalId = route.params?.goalId;
+  const [loadedGoal] = useState(() => (goalId ? records.get('goal', goalId) : undefined));
+  if (goalId && !loadedGoal) return <MissingRecordScreen />;
+  return <GoalEditor loadedGoal={loadedGoal} />;
+}
+
+function createFormValues(goal: Goal | undefined, decimalSeparator: string): GoalFormValues {
+  return {
+    title: goal?.title ?? '',
+    trackingType: goal?.source?.type ?? 'entries',
+    sourceId: goal?.source?.id ?? null,
+    target: goal ? formatNumberInput(goal.target, decimalSeparator) : '',
+    current: goal?.current ? formatNumberInput(goal.current, decimalSeparator) : '',
+    unit: goal?.unit ?? '',
+    dueDate: goal?.dueDate ?? null,
+    color: goal?.color ?? 'pink',
+  };
+}
+
+function GoalEditor({ loadedGoal }: { loadedGoal: Goal | undefined }): ReactNode {
+  const navigation = useAppNavigation();
+  const { database, store } = useRuntime();
+  const attemptWrite = useAttemptWrite();
+  const { decimalSeparator } = useFormatter();
+  const schema = useMemo(() => createGoalFormSchema(decimalSeparator), [decimalSeparator]);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: createFormValues(loadedGoal, decimalSeparator),
+  });
+  const dueDate = useController({ control, name: 'dueDate' }).field;
+  const color = useController({ control, name: 'color' }).field;
+  const closeEditor = useDiscardGuard(formState.isDirty);
+  const isSaved = useRef(false);
+
+  const submitGoal = handleSubmit((draft) => {
+    isSaved.current ||= attemptWrite(() =>
+      saveGoal(database.records, store.getState(), draft, loadedGoal),
+    );
+    if (isSaved.current) closeEditor();
+  });
+
+  return (
+    <Screen
+      header={{
+        title: loadedGoal ? 'Edit goal' : 'New goal',
+        onCancel: () => navigation.goBack(),
+        actions: <HeaderButton label="Save" onPress={submitGoal} />,
+      }}
+    >
+      <FormBody>
+        <FormTextField
+          control={control}
+          name="title"
+          label="Name"
+          placeholder="Read 24 books, save for a trip…"
+          autoFocus={!loadedGoal}
+          returnKeyType="done"
+        />
+        <GoalTrackingFields control={control} />
+        <RowGroup>
+          <DateTimeRow
+            title="Due date"
+            mode="date"
+            value={dueDate.value}
+            onChange={dueDate.onChange}
+            onClear={() => dueDate.onChange(null)}
+          />
+        </RowGroup>
+        <ColorPicker label="Colour" value={color.value} onChange={color.onChange} />
+      </FormBody>
+    </Screen>
+  );
+}

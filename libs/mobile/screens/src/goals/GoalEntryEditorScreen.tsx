@@ -1,0 +1,119 @@
+import {
+  createGoalEntryFormSchema,
+  formatNumberInput,
+  type Goal,
+  type GoalEntry,
+} from '@daykeep/domain/goals';
+import { useFormatter, useRecord, useRecordRepository, useToday } from '@daykeep/state/app';
+import { Button, Field, FormBody, RowGroup, Screen, SegmentedControl } from '@daykeep/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { DateTimeRow } from '../common/DateTimeRow';
+import { FormTextField } from '../common/FormTextField';
+import { MissingRecordScreen } from '../common/MissingRecordScreen';
+import { useAttemptWrite } from '../common/useAttemptWrite';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useDeleteWithUndo } from '../common/useUndoableWrite';
+import { useAppNavigation } from '../navigation/hooks';
+import type { ScreenProps } from '../navigation/RouteTable';
+
+/** The decimal keypad of iOS has no minus key. */
+const SIGN_OPTIONS = [
+  { value: 1, label: 'Add' },
+  { value: -1, label: 'Subtract' },
+];
+
+export function GoalEntryEditorScreen({ route }: ScreenProps<'GoalEntryEditor'>): ReactNode {
+  const { goalId, entryId } = route.params;
+  const records = useRecordRepository();
+  const goal = useRecord('goal', goalId);
+  const [loadedEntry] = useState(() => (entryId ? records.get('goalEntry', entryId) : undefined));
+  if (!goal || (entryId && !loadedEntry)) return <MissingRecordScreen />;
+  return <GoalEntryEditor goal={goal} loadedEntry={loadedEntry} />;
+}
+
+interface GoalEntryEditorProps {
+  goal: Goal;
+  loadedEntry: GoalEntry | undefined;
+}
+
+function GoalEntryEditor({ goal, loadedEntry }: GoalEntryEditorProps): ReactNode {
+  const navigation = useAppNavigation();
+  const records = useRecordRepository();
+  const attemptWrite = useAttemptWrite();
+  const deleteWithUndo = useDeleteWithUndo();
+  const today = useToday();
+  const { decimalSeparator } = useFormatter();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createGoalEntryFormSchema(decimalSeparator, today)),
+    defaultValues: {
+      sign: Math.sign(loadedEntry?.amount ?? 1),
+      amount: loadedEntry ? formatNumberInput(Math.abs(loadedEntry.amount), decimalSeparator) : '',
+      date: loadedEntry?.date ?? today,
+    },
+  });
+  const sign = useController({ control, name: 'sign' }).field;
+  const date = useController({ control, name: 'date' });
+  const closeEditor = useDiscardGuard(formState.isDirty);
+  const isSaved = useRef(false);
+
+  const saveEntry = handleSubmit((fields) => {
+    isSaved.current ||= attemptWrite(() =>
+      loadedEntry
+        ? records.saveEdits('goalEntry', loadedEntry, fields)
+        : records.create('goalEntry', { ...fields, goalId: goal.id }),
+    );
+    if (isSaved.current) closeEditor();
+  });
+
+  function deleteEntry(entryId: string): void {
+    if (deleteWithUndo('goalEntry', entryId, 'Entry deleted')) closeEditor();
+  }
+
+  return (
+    <Screen
+      header={{
+        title: loadedEntry ? 'Edit entry' : 'Log progress',
+        onCancel: () => navigation.goBack(),
+      }}
+      footer={<Button label="Save" onPress={saveEntry} />}
+    >
+      <FormBody>
+        <SegmentedControl
+          label="Direction"
+          options={SIGN_OPTIONS}
+          value={sign.value}
+          onChange={sign.onChange}
+        />
+        <FormTextField
+          control={control}
+          name="amount"
+          label={goal.unit ? `Amount (${goal.unit})` : 'Amount'}
+          hint={goal.title}
+          inputMode="decimal"
+          autoFocus
+          onSubmitEditing={saveEntry}
+        />
+        <Field error={date.fieldState.error?.message}>
+          <RowGroup>
+            <DateTimeRow
+              title="Date"
+              mode="date"
+              value={date.field.value}
+              onChange={date.field.onChange}
+            />
+          </RowGroup>
+        </Field>
+        {loadedEntry && (
+          <Button
+            label="Delete entry"
+            variant="text"
+            color="danger"
+            onPress={() => deleteEntry(loadedEntry.id)}
+          />
+        )}
+      </FormBody>
+    </Screen>
+  );
+}

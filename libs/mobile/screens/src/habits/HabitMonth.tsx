@@ -1,0 +1,77 @@
+import { addLocalMonths, getLocalMonth } from '@daykeep/domain/dates';
+import {
+  getCalendarMonth,
+  getDueWeekdayIndexes,
+  isDayChecked,
+  type CheckHistory,
+  type Habit,
+} from '@daykeep/domain/habits';
+import { useFormatter, useToday } from '@daykeep/state/app';
+import { Card, IconButton, Inline, spacing, Text } from '@daykeep/ui';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN_WIDTH_PERCENT, HabitDayCell } from './HabitDayCell';
+import { useSetHabitChecked } from './hooks';
+import { useWeekdays } from './useWeekdays';
+
+/** A month in which each day up to today can be checked. */
+export function HabitMonth({ habit, history }: { habit: Habit; history: CheckHistory }): ReactNode {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const weekdays = useWeekdays();
+  const setChecked = useSetHabitChecked(habit.id);
+  const [monthOffset, setMonthOffset] = useState(0);
+  const month = addLocalMonths(getLocalMonth(today), monthOffset);
+  const { days } = getCalendarMonth(month);
+  const dueWeekdayIndexes = getDueWeekdayIndexes(habit);
+  const firstColumnIndex = weekdays.findIndex(({ index }) => index === days[0]?.weekdayIndex);
+  return (
+    <Card style={styles.card}>
+      <Inline gap="none">
+        <Text role="heading" weight="semibold" aria-live="polite" style={styles.title}>
+          {formatDate(month, 'monthYear')}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          isDisabled={monthOffset === 0}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
+      </Inline>
+      <Inline aria-hidden gap="none">
+        {weekdays.map(({ index, initial }) => (
+          <Text key={index} variant="micro" color="textMuted" align="center" style={styles.weekday}>
+            {initial}
+          </Text>
+        ))}
+      </Inline>
+      <Inline gap="none" isWrapping>
+        <View style={{ width: `${firstColumnIndex * COLUMN_WIDTH_PERCENT}%` }} />
+        {days.map((day) => (
+          <HabitDayCell
+            key={day.date}
+            date={day.date}
+            today={today}
+            color={habit.color}
+            isDue={dueWeekdayIndexes.includes(day.weekdayIndex)}
+            isChecked={isDayChecked(history, day)}
+            onChange={setChecked}
+          />
+        ))}
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xs, paddingBottom: spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.md },
+  weekday: { flex: 1, paddingVertical: spacing.xs },
+});

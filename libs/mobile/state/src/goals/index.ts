@@ -1,0 +1,3 @@
+export * from './saveGoal';
+export * from './selectGoalHistory';
+export * from './selectors';

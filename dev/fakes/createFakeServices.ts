@@ -9,6 +9,7 @@ import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeKeyValueStoreProvider } from './FakeKeyValueStoreProvider';
 import { FakeLocaleProvider } from './FakeLocaleProvider';
+import { FakeNativeAppearance } from './FakeNativeAppearance';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeNotificationScheduler } from './FakeNotificationScheduler';
 import { FakeSecureStore } from './FakeSecureStore';
@@ -27,6 +28,7 @@ export interface FakeServices extends PlatformServices {
   filePicker: FakeFilePicker;
   shareSheet: FakeShareSheet;
   haptics: FakeHaptics;
+  nativeAppearance: FakeNativeAppearance;
   networkMonitor: FakeNetworkMonitor;
   appLifecycle: FakeAppLifecycle;
   clock: FakeClock;
@@ -49,6 +51,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     filePicker: new FakeFilePicker(fileSystem),
     shareSheet: new FakeShareSheet(fileSystem),
     haptics: new FakeHaptics(),
+    nativeAppearance: new FakeNativeAppearance(),
     networkMonitor,
     appLifecycle: new FakeAppLifecycle(),
     clock,

@@ -13,6 +13,7 @@ import { FakeFileSystem } from '../../fakes/FakeFileSystem';
 import { FakeHaptics } from '../../fakes/FakeHaptics';
 import { FakeKeyValueStoreProvider } from '../../fakes/FakeKeyValueStoreProvider';
 import { FakeLocaleProvider } from '../../fakes/FakeLocaleProvider';
+import { FakeNativeAppearance } from '../../fakes/FakeNativeAppearance';
 import { FakeNetworkMonitor } from '../../fakes/FakeNetworkMonitor';
 import { FakeNotificationScheduler } from '../../fakes/FakeNotificationScheduler';
 import { FakeSecureStore } from '../../fakes/FakeSecureStore';
@@ -62,6 +63,7 @@ export function createBrowserServices(createMap: MapFactory, apiUrl: string): Br
     filePicker: new FakeFilePicker(fileSystem, requestFileSelection),
     shareSheet: new FakeShareSheet(fileSystem, downloadFile),
     haptics: new FakeHaptics(),
+    nativeAppearance: new FakeNativeAppearance(),
     networkMonitor,
     appLifecycle: new FakeAppLifecycle(),
     clock,

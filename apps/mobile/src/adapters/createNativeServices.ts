@@ -9,6 +9,7 @@ import { createNetworkMonitor } from './device/createNetworkMonitor';
 import { DateTimePicker } from './device/DateTimePicker';
 import { haptics } from './device/haptics';
 import { localeProvider } from './device/localeProvider';
+import { nativeAppearance } from './device/nativeAppearance';
 import { createFilePicker } from './files/createFilePicker';
 import { createFileSystem } from './files/createFileSystem';
 import { shareSheet } from './files/shareSheet';
@@ -37,6 +38,7 @@ export function createNativeServices(): PlatformServices {
     filePicker: createFilePicker(fileSystem, crypto.createUuid),
     shareSheet,
     haptics,
+    nativeAppearance,
     networkMonitor: createNetworkMonitor(),
     appLifecycle,
     clock,

@@ -1,5 +1,10 @@
 import type { PinHash, SecretKey } from '../keys';
-import type { BiometricOutcome, KeyValueStore, PlatformServices } from '../platform';
+import type {
+  AppearanceSetting,
+  BiometricOutcome,
+  KeyValueStore,
+  PlatformServices,
+} from '../platform';
 import { StoredValue } from '../storage';
 import { AttemptThrottle } from './AttemptThrottle';
 
@@ -23,7 +28,7 @@ export interface DeviceSettings {
   /** The id of the vault key that biometrics release. */
   biometricVaultKeyId: string | null;
   timeoutMin: TimeoutMin;
-  appearance: 'system' | 'light' | 'dark';
+  appearance: AppearanceSetting;
 }
 
 /** The small store that the lock screen needs. Nothing in it is synced. */

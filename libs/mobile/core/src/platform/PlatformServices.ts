@@ -10,6 +10,7 @@ import type {
   DateTimePickerProps,
   Haptics,
   LocaleProvider,
+  NativeAppearance,
   NetworkMonitor,
 } from './deviceServices';
 import type { FilePicker, FileSystem, ShareSheet } from './fileServices';
@@ -28,6 +29,7 @@ export interface PlatformServices {
   filePicker: FilePicker;
   shareSheet: ShareSheet;
   haptics: Haptics;
+  nativeAppearance: NativeAppearance;
   networkMonitor: NetworkMonitor;
   appLifecycle: AppLifecycle;
   clock: Clock;

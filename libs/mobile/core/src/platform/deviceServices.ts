@@ -10,6 +10,13 @@ export interface Haptics {
   trigger(feedback: 'selection' | 'success' | 'error'): void;
 }
 
+export type AppearanceSetting = 'system' | 'light' | 'dark';
+
+export interface NativeAppearance {
+  /** Sets the scheme of what the system draws in the app: pickers, menus and the keyboard. */
+  setColorScheme(scheme: AppearanceSetting): void;
+}
+
 export interface NetworkMonitor {
   isConnected(): boolean;
   /** Returns the unsubscribe function. */

@@ -1,17 +1,22 @@
+import { usePlatformServices } from '@daykeep/core/platform';
 import { useDeviceSettings } from '@daykeep/state/device';
 import { UiProvider } from '@daykeep/ui';
-import { useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { EntryFlow } from '../entry/EntryFlow';
 import { LockedBackHandler } from '../lock/LockedBackHandler';
 import { LockGate } from '../lock/LockGate';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { RuntimeProvider } from './RuntimeProvider';
+import { useSystemColorScheme } from './useSystemColorScheme';
 
 export function DeviceRoot(): ReactNode {
+  const { nativeAppearance } = usePlatformServices();
   const { activeInstanceId, appearance } = useDeviceSettings();
   const [wasSetUpAtLaunch] = useState(activeInstanceId !== null);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemColorScheme();
+
+  useEffect(() => nativeAppearance.setColorScheme(appearance), [nativeAppearance, appearance]);
+
   return (
     <UiProvider colorScheme={appearance === 'system' ? systemScheme : appearance}>
       {activeInstanceId ? (

@@ -5,7 +5,6 @@ import { useBackButton } from '../common/useBackButton';
 interface StepScreenProps {
   /** Omit it when the body draws its own heading. */
   title?: string;
-  eyebrow?: string;
   description?: string;
   onBack: () => void;
   footer?: ReactNode;
@@ -15,7 +14,6 @@ interface StepScreenProps {
 /** One step of a flow that runs outside the navigator. */
 export function StepScreen({
   title,
-  eyebrow,
   description,
   onBack,
   footer,
@@ -23,7 +21,7 @@ export function StepScreen({
 }: StepScreenProps): ReactNode {
   useBackButton(onBack);
   return (
-    <Screen header={{ title, eyebrow, back: { label: 'Back', onPress: onBack } }} footer={footer}>
+    <Screen header={{ title, back: { label: 'Back', onPress: onBack } }} footer={footer}>
       <FormBody>
         {description ? <Text color="textMuted">{description}</Text> : null}
         {children}

@@ -9,7 +9,7 @@ interface RequestState {
   clearError(): void;
 }
 
-export function useRequest(): RequestState {
+export function useRequest(getErrorMessage = getRequestErrorMessage): RequestState {
   const [isPending, setPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isRunning = useRef(false);
@@ -22,7 +22,7 @@ export function useRequest(): RequestState {
     try {
       await request();
     } catch (error) {
-      setErrorMessage(getRequestErrorMessage(error));
+      setErrorMessage(getErrorMessage(error));
     }
     isRunning.current = false;
     setPending(false);

@@ -1,1 +1,3 @@
+export * from './freeSlots';
 export * from './records';
+export * from './summary';

@@ -1,4 +1,5 @@
-import { createStyles, Icon, IconButton, Text, Touchable } from '@daykeep/ui';
+import { useAssistantSettings } from '@daykeep/state/assistant';
+import { Button, createStyles, Icon, IconButton, Text, Touchable } from '@daykeep/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
@@ -10,21 +11,29 @@ export function HomePromptBar(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [isMenuVisible, setMenuVisible] = useState(false);
+  const isAssistantEnabled = useAssistantSettings().isEnabled;
+  const showMenu = (): void => setMenuVisible(true);
   return (
-    <View style={styles.bar}>
-      <Touchable
-        role="button"
-        onPress={() => navigation.navigate('Assistant')}
-        style={styles.prompt}
-      >
-        <Icon icon={Sparkles} color="accent" />
-        <Text color="textMuted" numberOfLines={1} style={styles.promptText}>
-          Ask about your day
-        </Text>
-      </Touchable>
-      <IconButton icon={Plus} label="Add" variant="primary" onPress={() => setMenuVisible(true)} />
+    <>
+      {isAssistantEnabled ? (
+        <View style={styles.bar}>
+          <Touchable
+            role="button"
+            onPress={() => navigation.navigate('Assistant')}
+            style={styles.prompt}
+          >
+            <Icon icon={Sparkles} color="accent" />
+            <Text color="textMuted" numberOfLines={1} style={styles.promptText}>
+              Ask about your day
+            </Text>
+          </Touchable>
+          <IconButton icon={Plus} label="Add" variant="primary" onPress={showMenu} />
+        </View>
+      ) : (
+        <Button label="Add" icon={Plus} onPress={showMenu} />
+      )}
       <AddMenu isVisible={isMenuVisible} onClose={() => setMenuVisible(false)} />
-    </View>
+    </>
   );
 }
 

@@ -1,0 +1,3 @@
+export * from './askAssistant';
+export * from './assistantSettings';
+export * from './chatHistory';

@@ -66,5 +66,5 @@ export function SuggestedTasks({ suggestions }: { suggestions: TaskSuggestion[] 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   heading: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
-  row: { minHeight: 58, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  row: { minHeight: 58, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -59,7 +59,9 @@ export function useAssistantRequest(): AssistantRequest {
       setState({ stage: 'failed', failure });
       return false;
     }
-    if (!(await requestConsent()) || isRequestActive.current) return false;
+    if (isRequestActive.current) return false;
+    setState({ stage: 'idle' });
+    if (!(await requestConsent())) return false;
     const isSaved = attemptWrite(() =>
       runtime.database.records.create('assistantMessage', { role: 'user', ...question }),
     );

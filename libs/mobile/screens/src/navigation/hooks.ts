@@ -13,6 +13,18 @@ export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
 
+interface NestedRoute {
+  name: string;
+  state?: { index?: number; routes: NestedRoute[] };
+}
+
+/** A navigator has no state until it first navigates, and shows its first screen until then. */
+function getVisibleRouteName({ name, state }: NestedRoute): RouteName {
+  const childRoute = state?.routes[state.index ?? 0];
+  if (childRoute) return getVisibleRouteName(childRoute);
+  return (name === 'Tabs' ? 'Home' : name.replace(/Tab$/, '')) as RouteName;
+}
+
 /** The `back` entry of a screen's header, labelled with the previous screen's title. */
 export function useBackAction(): Action {
   const navigation = useAppNavigation();
@@ -20,7 +32,7 @@ export function useBackAction(): Action {
   const { key } = useRoute();
   const { routes } = navigation.getState();
   const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
-  const label = routeTable[previousRoute?.name as RouteName]?.title ?? 'Back';
+  const label = (previousRoute && routeTable[getVisibleRouteName(previousRoute)]?.title) ?? 'Back';
   return { label, onPress: () => navigation.goBack() };
 }
 

@@ -3,6 +3,7 @@ import { DAY_MS, fromEpochDay, fromWallClockMs, toEpochDay, toWallClockMs } from
 import {
   createAllDayOccurrence,
   createTimedOccurrence,
+  getOccurrenceStartAt,
   overlapsDates,
   type EventOccurrence,
 } from './occurrences';
@@ -49,6 +50,16 @@ export class EventSeries {
     return Math.floor(toWallClockMs(Date.parse(startAt), this.timeZone) / DAY_MS);
   }
 
+  /** Whether the rule selects `day`, even if that occurrence was removed or replaced. */
+  matchesDay(day: number): boolean {
+    return this.recurrence.listDays(day, day).length > 0;
+  }
+
+  /** The inverse of `getSeriesDay`. */
+  getStartAt(day: number): string {
+    return getOccurrenceStartAt(this.createOccurrence(day, this.timeZone));
+  }
+
   /** Lists the occurrences that overlap the inclusive range of dates in `viewTimeZone`. */
   listOccurrences(firstDate: string, lastDate: string, viewTimeZone: string): EventOccurrence[] {
     const marginDays =
@@ -66,7 +77,7 @@ export class EventSeries {
   /** Returns null when the series has no occurrence on the series day of `startAt`. */
   findOccurrence(startAt: string, viewTimeZone: string): EventOccurrence | null {
     const day = this.getSeriesDay(startAt);
-    const exists = this.recurrence.listDays(day, day).length > 0 && !this.excludedDays.has(day);
+    const exists = this.matchesDay(day) && !this.excludedDays.has(day);
     return exists ? this.createOccurrence(day, viewTimeZone) : null;
   }
 

@@ -64,6 +64,10 @@ export function getOccurrenceStartAt({ event, startMs, firstDate }: EventOccurre
   return event.allDay ? firstDate : new Date(startMs).toISOString();
 }
 
+export function getOccurrenceKey({ event, startMs }: EventOccurrence): string {
+  return `${event.id}/${startMs}`;
+}
+
 export function overlapsDates(
   occurrence: EventOccurrence,
   firstDate: string,

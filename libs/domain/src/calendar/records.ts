@@ -14,6 +14,8 @@ import { reminderOffsetSchema } from './reminderOffsets';
 /** A local date for an all-day event, otherwise an instant. */
 const eventTimeSchema = z.union([localDateSchema, instantSchema]);
 
+export const END_BEFORE_START_MESSAGE = 'The end can’t be before the start.';
+
 export const eventSchema = z
   .looseObject({
     title: createTitleSchema(200, 'Give the event a title.'),
@@ -37,9 +39,10 @@ export const eventSchema = z
   })
   .refine(({ startAt, endAt }) => Date.parse(endAt) >= Date.parse(startAt), {
     path: ['endAt'],
-    error: 'The end can’t be before the start.',
+    error: END_BEFORE_START_MESSAGE,
   });
 export type CalendarEvent = RecordWith<typeof eventSchema>;
+export type EventInput = z.input<typeof eventSchema>;
 
 /** Holds repeating events and their replacements. Other events are partitioned by start month. */
 export const SERIES_PARTITION = 'series';

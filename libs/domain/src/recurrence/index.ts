@@ -1,4 +1,5 @@
 export * from './describeRepeatRule';
+export * from './rebaseRepeatStart';
 export * from './repeatChoice';
 export * from './repeatDates';
 export * from './repeatEnd';

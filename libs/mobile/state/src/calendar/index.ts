@@ -1,1 +1,4 @@
+export * from './deleteEvent';
 export * from './occurrenceSelectors';
+export * from './saveEvent';
+export * from './selectEventTarget';

@@ -1,3 +1,4 @@
+import { forEachInSlices } from '@daykeep/core/scheduling';
 import {
   compareOccurrences,
   getFirstOccurrence,
@@ -7,13 +8,13 @@ import {
   type EventOccurrence,
   type EventSeries,
 } from '@daykeep/domain/calendar';
+import { countDaysInMonth } from '@daykeep/domain/dates';
 import { fromEpochDay, toEpochDay } from '@daykeep/domain/timeZones';
-import type { EnvironmentState } from '../environment';
-import { memoizeByIdentity, selectTable, type RecordsState, type RecordTable } from '../records';
+import { memoizeByIdentity, selectTable, type RecordTable } from '../records';
+import type { CalendarState } from './CalendarState';
 import { createDateRange, memoizeByRange, type DateRange } from './memoizeByRange';
-import { getSeriesIndex } from './seriesIndex';
+import { getSeriesIndex, selectSeriesIndex } from './seriesIndex';
 
-type State = { records: RecordsState; environment: EnvironmentState };
 type Events = readonly CalendarEvent[];
 
 const getLatestEndAt = memoizeByIdentity((events: Events) =>
@@ -64,10 +65,51 @@ const listSortedOccurrences = memoizeByRange((table: RecordTable<'event'>, range
  * keeps its identity until an event or the time zone changes.
  */
 export function selectEventOccurrences(
-  state: State,
+  state: CalendarState,
   firstDate: string,
   lastDate: string,
 ): readonly EventOccurrence[] {
   const range = createDateRange(firstDate, lastDate, state.environment.locale.timeZone);
   return listSortedOccurrences(selectTable(state, 'event'), range);
+}
+
+function createMonthRange(state: CalendarState, month: string): DateRange {
+  const lastDate = `${month}-${countDaysInMonth(month)}`;
+  return createDateRange(`${month}-01`, lastDate, state.environment.locale.timeZone);
+}
+
+const groupOccurrencesByDate = memoizeByRange((table: RecordTable<'event'>, range) => {
+  const occurrencesByDate = new Map<string, EventOccurrence[]>();
+  function addOccurrence(date: string, occurrence: EventOccurrence): void {
+    const occurrences = occurrencesByDate.get(date);
+    if (occurrences) occurrences.push(occurrence);
+    else occurrencesByDate.set(date, [occurrence]);
+  }
+  for (const occurrence of listTableOccurrences(table, range)) {
+    const { firstDate, lastDate } = occurrence;
+    if (firstDate === lastDate) {
+      addOccurrence(firstDate, occurrence);
+      continue;
+    }
+    const lastDay = Math.min(toEpochDay(lastDate), toEpochDay(range.lastDate));
+    let day = Math.max(toEpochDay(firstDate), toEpochDay(range.firstDate));
+    for (; day <= lastDay; day++) addOccurrence(fromEpochDay(day), occurrence);
+  }
+  return occurrencesByDate;
+});
+
+/** The unordered occurrences on each date of a local month that has any. */
+export function selectMonthOccurrences(
+  state: CalendarState,
+  month: string,
+): ReadonlyMap<string, readonly EventOccurrence[]> {
+  return groupOccurrencesByDate(selectTable(state, 'event'), createMonthRange(state, month));
+}
+
+/** Fills the caches of `selectMonthOccurrences` in time slices. */
+export async function prepareMonthOccurrences(state: CalendarState, month: string): Promise<void> {
+  const range = createMonthRange(state, month);
+  const { seriesById } = selectSeriesIndex(state);
+  await forEachInSlices([...seriesById.values()], (series) => listSeriesOccurrences(series, range));
+  selectMonthOccurrences(state, month);
 }

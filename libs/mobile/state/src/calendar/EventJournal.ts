@@ -1,0 +1,58 @@
+import type { RecordRepository } from '@daykeep/core/records';
+import type { CalendarEvent, EventInput } from '@daykeep/domain/calendar';
+
+export type Undo = () => void;
+
+/** Writes events and remembers how to reverse each write. */
+export class EventJournal {
+  private readonly records: RecordRepository;
+  private readonly undoSteps: Undo[] = [];
+
+  private constructor(records: RecordRepository) {
+    this.records = records;
+  }
+
+  /** Runs `write` as one store update, and returns the function that reverses it. */
+  static run(records: RecordRepository, write: (journal: EventJournal) => void): Undo {
+    const journal = new EventJournal(records);
+    records.store.runBatch(() => write(journal));
+    return () =>
+      records.store.runBatch(() => [...journal.undoSteps].reverse().forEach((undo) => undo()));
+  }
+
+  /** Returns the newest version of `event`, which another device may have edited or deleted. */
+  getCurrent(event: CalendarEvent): CalendarEvent {
+    return this.records.get('event', event.id) ?? event;
+  }
+
+  create(input: EventInput): CalendarEvent {
+    const event = this.records.create('event', input);
+    this.undoSteps.push(() => this.records.remove('event', event.id));
+    return event;
+  }
+
+  /** A replacement that moved with its series keeps its id, which `create` would overwrite. */
+  createReplacement(input: EventInput, seriesId: string, startAt: string): void {
+    const occurrence = { seriesId, startAt };
+    const holder = this.records.get('event', this.records.deriveId('event', [seriesId, startAt]));
+    const isIdTaken =
+      holder && (holder.occurrence?.seriesId !== seriesId || holder.occurrence.startAt !== startAt);
+    if (isIdTaken) this.update(this.create(input), { occurrence });
+    else this.create({ ...input, occurrence });
+  }
+
+  update(event: CalendarEvent, changes: Partial<EventInput>): CalendarEvent {
+    const previous = this.getCurrent(event);
+    const updated = this.records.saveEdits('event', previous, changes);
+    const previousFields = Object.fromEntries(
+      Object.keys(changes).map((name) => [name, previous[name]]),
+    );
+    this.undoSteps.push(() => this.records.saveEdits('event', updated, previousFields));
+    return updated;
+  }
+
+  remove({ id }: CalendarEvent): void {
+    this.records.remove('event', id);
+    this.undoSteps.push(() => this.records.restore('event', id));
+  }
+}

@@ -1,0 +1,40 @@
+import type { RecordRepository } from '@daykeep/core/records';
+import {
+  getOriginalStartAt,
+  getRuleBefore,
+  getSeriesDate,
+  type EventTarget,
+  type SeriesScope,
+} from '@daykeep/domain/calendar';
+import type { CalendarState } from './CalendarState';
+import { EventJournal, type Undo } from './EventJournal';
+import { selectReplacements } from './seriesIndex';
+
+export function deleteEvent(
+  records: RecordRepository,
+  state: CalendarState,
+  target: EventTarget,
+  scope: SeriesScope,
+): Undo {
+  const {
+    series,
+    occurrence: { event },
+  } = target;
+  return EventJournal.run(records, (journal) => {
+    const seriesEvent = series && records.get('event', series.event.id);
+    if (!series || !seriesEvent) return journal.remove(event);
+
+    if (scope === 'this') {
+      const excludedStarts = [...(seriesEvent.excludedStarts ?? []), getOriginalStartAt(target)];
+      journal.update(seriesEvent, { excludedStarts });
+      if (event.occurrence) journal.remove(event);
+      return;
+    }
+    if (scope === 'all') journal.remove(seriesEvent);
+    else journal.update(seriesEvent, { repeatRule: getRuleBefore(series, target) });
+    const firstDate = scope === 'all' ? undefined : getSeriesDate(series, target);
+    selectReplacements(state, series, firstDate).forEach((replacement) =>
+      journal.remove(replacement),
+    );
+  });
+}

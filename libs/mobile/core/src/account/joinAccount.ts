@@ -72,7 +72,9 @@ export async function joinAccount(
   options: JoinOptions = {},
 ): Promise<void> {
   const { services, device, database: source } = context;
-  const { keys } = options;
+  const { keys, signal } = options;
+  // Checked before anything else: a later attempt may already be using the inactive database.
+  throwIfAborted(signal);
   if (source.syncSettings.get().account) throw new Error(`${source.instanceId} has an account`);
   if (plan.hasOtherKeys && !keys) throw new Error('options.keys is required with hasOtherKeys');
 
@@ -108,7 +110,7 @@ async function copyAndActivate(
     : ({ record }) => record;
 
   function copyRecord(id: string): void {
-    if (signal?.aborted) throw new Error('joinAccount was aborted');
+    throwIfAborted(signal);
     const entry = getSourceEntry(id);
     if (!entry || entry.isPurged) return;
     const { type } = entry;
@@ -142,4 +144,9 @@ async function copyAndActivate(
   copyFeatureSettings(source, target);
   device.settings.update({ activeInstanceId: target.instanceId });
   source.storage.close();
+}
+
+/** React Native's `AbortSignal` has no method for this. */
+function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('joinAccount was aborted');
 }

@@ -39,7 +39,7 @@ test('a deletion over 30 days old is not listed', () => {
   expect(listItems()).toEqual([]);
 });
 
-test('restoring a transaction restores its deleted account', () => {
+test('restoring a transaction restores its deleted account', async () => {
   const account = records.create('account', { name: 'Cash', openingBalanceCents: 0 });
   const fields = { amountCents: 100, type: 'expense', date: '2027-01-12' } as const;
   records.remove(
@@ -49,9 +49,22 @@ test('restoring a transaction restores its deleted account', () => {
   records.remove('account', account.id);
 
   for (const item of listItems())
-    if (item.type === 'transaction') restoreDeletedItem(records, item);
+    if (item.type === 'transaction') await restoreDeletedItem(records, item);
 
   expect(listItems()).toEqual([]);
+});
+
+test('restoring a project restores only the tasks that were deleted with it', async () => {
+  const projectId = records.create('project', { name: 'Move', color: 'blue' }).id;
+  records.remove('task', records.create('task', { title: 'Earlier', projectId }).id);
+  services.clock.advance(DAY_MS);
+  records.remove('task', records.create('task', { title: 'Pack', projectId }).id);
+  records.remove('project', projectId);
+
+  for (const item of listItems())
+    if (item.type === 'project') await restoreDeletedItem(records, item);
+
+  expect(listItems().map(({ record }) => record.title)).toEqual(['Earlier']);
 });
 
 test.each([

@@ -31,6 +31,17 @@ const PARENT_FIELDS_BY_TYPE = {
   passwordEntry: [],
 } satisfies Partial<Record<RecordType, string[]>>;
 
+/** The field by which records that are deleted along with a record of this type refer to it. */
+const CHILD_FIELDS_BY_TYPE: Partial<Record<RecordType, string>> = {
+  project: 'projectId',
+  folder: 'folderId',
+  account: 'accountId',
+  document: 'sourceDocumentId',
+};
+
+/** Deletes are not linked in storage, so those this close in time count as one action. */
+const CASCADE_WINDOW_MS = 30_000;
+
 export type DeletedItemType = keyof typeof PARENT_FIELDS_BY_TYPE;
 
 export type DeletedItem = {
@@ -53,21 +64,45 @@ export function countDaysUntilPurge(deletedAt: string, now: number): number {
 }
 
 /** The live or deleted records that `item` cannot be shown without. */
-export function listParentEntries(
-  store: RecordStore,
-  { type, record }: DeletedItem,
-): RecordEntry[] {
+function listParentEntries(store: RecordStore, { type, record }: DeletedItem): RecordEntry[] {
   return PARENT_FIELDS_BY_TYPE[type].flatMap((fieldName) => {
     const parentId = record[fieldName];
     return (typeof parentId === 'string' && store.getEntry(parentId)) || [];
   });
 }
 
-/** Restores deleted parents first, so that an interruption leaves no record out of sight. */
-export function restoreDeletedItem(records: RecordRepository, item: DeletedItem): void {
-  records.store.runBatch(() => {
-    for (const { type, record } of [...listParentEntries(records.store, item), item]) {
-      records.restore(type, record.id);
-    }
-  });
+export function getParentName(store: RecordStore, item: DeletedItem): string | undefined {
+  const parent = listParentEntries(store, item)[0]?.record;
+  return (parent?.name ?? parent?.title) as string | undefined;
+}
+
+function listChildEntries(store: RecordStore, { type, record }: DeletedItem): RecordEntry[] {
+  const fieldName = CHILD_FIELDS_BY_TYPE[type];
+  if (!fieldName) return [];
+  const deletionTime = Date.parse(record.deletedAt);
+  return store
+    .listRestorableEntries()
+    .filter((entry) => entry.record[fieldName] === record.id)
+    .filter(
+      (entry) => Math.abs(Date.parse(entry.record.updatedAt) - deletionTime) <= CASCADE_WINDOW_MS,
+    );
+}
+
+/**
+ * Also restores the item's deleted parents and what was deleted along with it, and resolves to
+ * their count. The item goes last, so an interrupted run can be repeated.
+ */
+export async function restoreDeletedItem(
+  records: RecordRepository,
+  item: DeletedItem,
+): Promise<number> {
+  const { store } = records;
+  const parents = listParentEntries(store, item).filter(
+    ({ record, isPurged }) => record.deletedAt && !isPurged,
+  );
+  const relatedEntries = [...parents, ...listChildEntries(store, item)];
+  await store.forEachInBatches([...relatedEntries, item], ({ type, record }) =>
+    records.restore(type, record.id),
+  );
+  return relatedEntries.length;
 }

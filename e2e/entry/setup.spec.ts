@@ -54,14 +54,14 @@ test('a failed save keeps setup open for another try', async ({ device }) => {
 
 test('biometrics turned on at setup unlock after a cancelled prompt', async ({ device }) => {
   await startOfflineSetup(device);
-  await device.page.getByRole('switch', { name: 'Unlock with your face' }).click();
+  await device.page.getByRole('switch', { name: 'Face unlock' }).click();
   await finishSetup(device);
   await device.setBiometricOutcome('cancelled');
   await device.reload();
-  await expect(getButton(device, 'Unlock with your face')).toBeVisible();
+  await expect(getButton(device, 'Face unlock')).toBeVisible();
 
   await device.setBiometricOutcome('succeeded');
-  await getButton(device, 'Unlock with your face').click();
+  await getButton(device, 'Face unlock').click();
 
   await expect(getLockHeading(device)).toBeHidden();
 });

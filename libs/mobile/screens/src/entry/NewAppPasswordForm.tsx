@@ -38,7 +38,7 @@ export function NewAppPasswordForm({
       <Banner
         tone="warning"
         title="It can’t be recovered"
-        message="Nobody else has this password, not even Daykeep. If you forget it, you lose your saved passwords and locked documents. Write it down somewhere safe."
+        message="If you forget it, you lose your saved passwords and locked documents, and a new phone can’t open your data. Write it down somewhere safe."
       />
       <FormTextField
         control={control}
@@ -46,7 +46,6 @@ export function NewAppPasswordForm({
         label={label}
         hint={`At least ${MIN_APP_PASSWORD_LENGTH} characters. A few unrelated words work well.`}
         isSecure
-        autoFocus
         autoComplete="new-password"
         returnKeyType="next"
         submitBehavior="submit"

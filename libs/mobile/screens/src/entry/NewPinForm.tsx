@@ -53,7 +53,7 @@ export function NewPinForm({ title = 'Choose a PIN', onSubmit }: NewPinFormProps
         instruction={
           chosenPin
             ? 'Enter it once more'
-            : `${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits to open Daykeep on this phone`
+            : `${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits to open Daykeep`
         }
         error={errorMessage}
         value={digits}

@@ -37,7 +37,7 @@ const STATEMENTS: FeatureLineProps[] = [
     color: 'slate',
     title: 'What the server sees',
     description:
-      'Your email address, the network address you connect from, and each item’s kind, size and the times it changed. Your email address is used only to send you codes.',
+      'Your email address, the network address you connect from, and each item’s kind, size and the times it changed. Your email address only identifies your account and receives your codes.',
   },
   {
     icon: Sparkles,

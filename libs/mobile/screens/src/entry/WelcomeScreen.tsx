@@ -1,4 +1,4 @@
-import { Button, Logo, Screen, ScrollBody, spacing, Stack, Text, Touchable } from '@daykeep/ui';
+import { Button, Logo, Screen, ScrollBody, Stack, Text, Touchable } from '@daykeep/ui';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Sun from 'lucide-react-native/icons/sun';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -19,10 +19,25 @@ export function WelcomeScreen({
   onOpenPrivacy,
 }: WelcomeScreenProps): ReactNode {
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          <Button label="Sign in with email" onPress={onSignIn} />
+          <Button label="Use offline only" variant="secondary" onPress={onUseOffline} />
+          <Touchable onPress={onOpenPrivacy} style={styles.privacy}>
+            <Text variant="caption" color="textMuted" align="center">
+              {PRIVACY_SUMMARY}{' '}
+              <Text variant="caption" weight="semibold" color="accent">
+                Privacy
+              </Text>
+            </Text>
+          </Touchable>
+        </>
+      }
+    >
       <ScrollBody>
         <Stack gap="xl" justify="center" style={styles.introduction}>
-          <Logo size={76} />
+          <Logo size={72} />
           <Stack gap="sm">
             <Text role="heading" variant="display">
               Daykeep
@@ -52,22 +67,12 @@ export function WelcomeScreen({
             />
           </Stack>
         </Stack>
-        <Button label="Sign in with email" onPress={onSignIn} />
-        <Button label="Use offline only" variant="secondary" onPress={onUseOffline} />
-        <Touchable onPress={onOpenPrivacy} style={styles.privacy}>
-          <Text variant="caption" color="textMuted" align="center">
-            {PRIVACY_SUMMARY}{' '}
-            <Text variant="caption" weight="semibold" color="accent">
-              Privacy
-            </Text>
-          </Text>
-        </Touchable>
       </ScrollBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, paddingBottom: spacing.xl },
-  privacy: { justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  introduction: { flexGrow: 1 },
+  privacy: { justifyContent: 'center', alignSelf: 'center', maxWidth: 320 },
 });

@@ -71,7 +71,7 @@ test('biometrics unlock at launch without a tap', async () => {
 
 test('a cancelled biometric prompt does not open again by itself', async () => {
   const { appLifecycle, biometrics } = await launchWithBiometrics('cancelled');
-  await screen.findByRole('button', { name: 'Unlock with your face' });
+  await screen.findByRole('button', { name: 'Face unlock' });
 
   await act(async () => appLifecycle.setStatus('inactive'));
   await act(async () => appLifecycle.setStatus('active'));
@@ -85,7 +85,7 @@ test('an idle timeout does not prompt for biometrics', async () => {
 
   clock.advance(TIMEOUT_MS);
   fireEvent.press(addButton);
-  await screen.findByRole('button', { name: 'Unlock with your face' });
+  await screen.findByRole('button', { name: 'Face unlock' });
 
   expect(biometrics.promptTitles).toEqual(['Unlock Daykeep']);
 });

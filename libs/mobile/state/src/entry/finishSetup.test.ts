@@ -23,7 +23,7 @@ test('a cancelled biometric prompt leaves the device not set up', async () => {
   expect(device.settings.get().activeInstanceId).toBeNull();
 });
 
-test('the biometric enrolment of an interrupted setup is discarded', async () => {
+test('the biometric enrollment of an interrupted setup is discarded', async () => {
   const services = createFakeServices();
   const device = await openDevice(services);
   await enrollBiometrics(services, device, TEST_KEYS.vaultKey);

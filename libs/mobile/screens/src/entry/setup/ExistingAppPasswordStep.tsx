@@ -72,7 +72,7 @@ export function ExistingAppPasswordStep({
   return (
     <StepScreen
       title="Enter your app password"
-      description={`It unlocks the data in ${signIn.email} on this phone.`}
+      description={`You chose it when you first set up Daykeep for ${signIn.email}.`}
       onBack={onBack}
     >
       {wasCreatedMeanwhile && (

@@ -55,7 +55,7 @@ export function LockOptionsStep({ choices, onBack }: LockOptionsStepProps): Reac
         <RowGroup>
           <SwitchRow
             title={BIOMETRIC_SENSORS[sensor].label}
-            subtitle="For the app, passwords and locked documents"
+            subtitle="Also opens your passwords"
             leading={<IconTile icon={BIOMETRIC_SENSORS[sensor].icon} color="secure" />}
             value={biometricEnabled}
             onChange={setBiometricEnabled}
@@ -68,10 +68,7 @@ export function LockOptionsStep({ choices, onBack }: LockOptionsStepProps): Reac
           message="Your phone didn’t confirm it was you, so this is off. Turn it on to try again, or finish without it."
         />
       )}
-      <Field
-        label="Lock after"
-        hint="Counted from your last touch, or from when you leave the app."
-      >
+      <Field label="Lock after" hint="From your last touch, or from leaving the app.">
         <SegmentedControl
           label="Lock after"
           options={TIMEOUT_OPTIONS}

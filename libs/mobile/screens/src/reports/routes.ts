@@ -1,3 +1,6 @@
 import type { RouteTable } from '../navigation/RouteTable';
+import { ReportsScreen } from './ReportsScreen';
 
-export const reportsRoutes: RouteTable = {};
+export const reportsRoutes: RouteTable = {
+  Reports: { component: ReportsScreen, title: 'Reports' },
+};

@@ -1,0 +1,3 @@
+export * from './exportFormats';
+export * from './exportRows';
+export * from './rangePresets';

@@ -1,0 +1,2 @@
+export * from './weekSelectors';
+export * from './writeExportFile';

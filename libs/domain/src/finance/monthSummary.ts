@@ -34,6 +34,8 @@ export interface MonthSummary {
   spendingCents: number;
   /** One entry per day of the month. */
   spendingCentsByDay: readonly number[];
+  /** The part of `spendingCentsByDay` in categories that have a budget. */
+  budgetedCentsByDay: readonly number[];
   /** Largest first. A category with more refunds than expenses is negative. */
   spendingByCategory: CategoryAmount[];
   incomeByCategory: CategoryAmount[];
@@ -63,16 +65,35 @@ export function summarizeMonth(
     sumCents(budgets, ({ limitCents }) => limitCents),
     sumCents(budgets, ({ spentCents }) => spentCents),
   );
+  const dailySeries = [...totals.dailySpendingCentsByCategoryId];
+  const budgetedSeries = dailySeries.filter(([id]) => limitsById.has(resolveCategoryId(index, id)));
+  const sumByDay = (series: typeof dailySeries): number[] =>
+    Array.from({ length: countDaysInMonth(month) }, (_, dayIndex) =>
+      sumCents(series, ([, centsByDay]) => centsByDay[dayIndex] ?? 0),
+    );
   return {
     month,
     incomeCents: totals.incomeCents,
     spendingCents: totals.spendingCents,
-    spendingCentsByDay: totals.spendingCentsByDay.slice(0, countDaysInMonth(month)),
+    spendingCentsByDay: sumByDay(dailySeries),
+    budgetedCentsByDay: sumByDay(budgetedSeries),
     spendingByCategory: rankCategories(spendingById, index),
     incomeByCategory: rankCategories(foldByCategory(totals.incomeCentsByCategoryId, index), index),
     budgets,
     totalBudget: budgets.length > 0 ? totalBudget : null,
   };
+}
+
+/** Exceeds 1 when the budget is exceeded. */
+export function getSpentFraction({ limitCents, spentCents }: BudgetProgress): number {
+  return spentCents > 0 ? spentCents / limitCents : 0;
+}
+
+export function findBudget(
+  summary: MonthSummary,
+  categoryId: string | null | undefined,
+): CategoryBudget | undefined {
+  return summary.budgets.find(({ category }) => category.id === categoryId);
 }
 
 function getProgress(limitCents: number, spentCents: number): BudgetProgress {

@@ -33,12 +33,14 @@ export type Category = RecordWith<typeof categorySchema>;
 
 export const categoryDefinition = defineRecord({ schema: categorySchema });
 
+export const budgetLimitSchema = signedCentsSchema.min(0, 'A budget can’t be negative.');
+
 export const budgetSchema = z.looseObject({
-  categoryId: recordIdSchema,
+  categoryId: z.guid('Choose a category.'),
   /** The limit holds from this month until the category's next budget record. */
   month: localMonthSchema,
   /** Null ends the budget. */
-  limitCents: signedCentsSchema.min(0, 'A budget can’t be negative.').nullable(),
+  limitCents: budgetLimitSchema.nullable(),
 });
 export type Budget = RecordWith<typeof budgetSchema>;
 

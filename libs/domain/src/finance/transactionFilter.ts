@@ -1,4 +1,4 @@
-import { getLocalMonth } from '../dates';
+import { countDaysInMonth, getLocalMonth } from '../dates';
 import { resolveCategoryId, type CategoryIndex } from './categoryIndex';
 import type { Split, Transaction } from './records';
 import { getTransactionKind, listCategoryParts, type TransactionKind } from './transactionRules';
@@ -15,6 +15,10 @@ export interface TransactionFilter {
   endDate?: string;
   minAmountCents?: number;
   maxAmountCents?: number;
+}
+
+export function getMonthRange(month: string): { startDate: string; endDate: string } {
+  return { startDate: `${month}-01`, endDate: `${month}-${countDaysInMonth(month)}` };
 }
 
 export function isMonthInRange(month: string, { startDate, endDate }: TransactionFilter): boolean {

@@ -11,7 +11,7 @@ export interface TransactionTotals {
   /** Expenses less refunds. */
   spendingCents: number;
   /** Index 0 is the first of the month. */
-  spendingCentsByDay: readonly number[];
+  dailySpendingCentsByCategoryId: ReadonlyMap<string | null, readonly number[]>;
   spendingCentsByCategoryId: ValuesByCategoryId;
   incomeCentsByCategoryId: ValuesByCategoryId;
   countByCategoryId: ValuesByCategoryId;
@@ -27,7 +27,7 @@ export function computeTransactionTotals(transactions: readonly Transaction[]): 
   const totals = {
     incomeCents: 0,
     spendingCents: 0,
-    spendingCentsByDay: new Array<number>(31).fill(0),
+    dailySpendingCentsByCategoryId: new Map<string | null, number[]>(),
     spendingCentsByCategoryId: new Map<string | null, number>(),
     incomeCentsByCategoryId: new Map<string | null, number>(),
     countByCategoryId: new Map<string | null, number>(),
@@ -38,6 +38,13 @@ export function computeTransactionTotals(transactions: readonly Transaction[]): 
   function addToAccount(accountId: string, changeCents: number): void {
     addToTotal(totals.balanceChangeCentsByAccountId, accountId, changeCents);
     addToTotal(totals.countByAccountId, accountId, 1);
+  }
+
+  function addToDay(categoryId: string | null, dayIndex: number, spentCents: number): void {
+    const centsByDay =
+      totals.dailySpendingCentsByCategoryId.get(categoryId) ?? new Array<number>(31).fill(0);
+    centsByDay[dayIndex] = (centsByDay[dayIndex] ?? 0) + spentCents;
+    totals.dailySpendingCentsByCategoryId.set(categoryId, centsByDay);
   }
 
   for (const transaction of transactions) {
@@ -53,10 +60,8 @@ export function computeTransactionTotals(transactions: readonly Transaction[]): 
         addToTotal(totals.incomeCentsByCategoryId, categoryId, amountCents);
       } else {
         const spentCents = type === 'refund' ? -amountCents : amountCents;
-        const dayIndex = Number(transaction.date.slice(8)) - 1;
         totals.spendingCents += spentCents;
-        totals.spendingCentsByDay[dayIndex] =
-          (totals.spendingCentsByDay[dayIndex] ?? 0) + spentCents;
+        addToDay(categoryId, Number(transaction.date.slice(8)) - 1, spentCents);
         addToTotal(totals.spendingCentsByCategoryId, categoryId, spentCents);
       }
     }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT_CENTS } from './amountSchemas';
-import { parseAmountCents } from './parseAmountCents';
+import { formatAmountInput, parseAmountCents } from './parseAmountCents';
 
 const MAX_WHOLE_DIGIT_COUNT = String(MAX_AMOUNT_CENTS).length - 2;
 
@@ -30,4 +30,15 @@ export function appendAmountKey(text: string, key: string, decimalSeparator: str
   if (fractionText !== undefined) return fractionText.length < 2 ? text + key : text;
   if (wholeText === '0') return key;
   return wholeText.length < MAX_WHOLE_DIGIT_COUNT ? text + key : text;
+}
+
+/** Rewrites a pasted amount as keypad text, without its sign. Any other edit is kept as typed. */
+export function applyAmountEdit(
+  previousText: string,
+  editedText: string,
+  decimalSeparator: string,
+): string {
+  const isPaste = Math.abs(editedText.length - previousText.length) !== 1;
+  const cents = isPaste ? parseAmountCents(editedText, decimalSeparator) : null;
+  return cents === null ? editedText : formatAmountInput(Math.abs(cents), decimalSeparator);
 }

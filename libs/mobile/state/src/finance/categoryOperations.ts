@@ -36,7 +36,22 @@ function writeMembers(
   records.store.runBatch(() => memberIds.forEach((memberId) => write(memberId)));
 }
 
-export function updateCategory(
+/** Duplicates take the new name too, or the rename would separate them. */
+export function saveCategoryEdits(
+  records: RecordRepository,
+  state: AppState,
+  loadedCategory: Category,
+  editedFields: Partial<RecordInput<'category'>>,
+): void {
+  records.store.runBatch(() => {
+    const { id, name } = records.saveEdits('category', loadedCategory, editedFields);
+    writeMembers(records, state, id, (memberId) => {
+      if (memberId !== id) records.update('category', memberId, { name });
+    });
+  });
+}
+
+function updateCategory(
   records: RecordRepository,
   state: AppState,
   categoryId: string,

@@ -1,4 +1,7 @@
 export * from './categoryOperations';
 export * from './monthCaches';
 export * from './selectors';
+export * from './suggestions';
 export * from './transactionSearch';
+export * from './useTransactionSearch';
+export * from './warmMonthCaches';

@@ -1,4 +1,6 @@
+import { getLocalMonth } from '@daykeep/domain/dates';
 import {
+  computeTransactionTotals,
   createCategoryIndex,
   foldByCategory,
   mergeTotals,
@@ -101,6 +103,21 @@ export const selectAccountBalances = createSelector(
 /** Undefined for a deleted account. */
 export function selectAccountBalanceCents(state: State, accountId: string): number | undefined {
   return selectAccountBalances(state).find(({ account }) => account.id === accountId)?.balanceCents;
+}
+
+/** The balance at the end of `date`. Undefined for a deleted account. */
+export function selectAccountBalanceOnDate(
+  state: State,
+  accountId: string,
+  date: string,
+): number | undefined {
+  const balanceCents = selectAccountBalanceCents(state, accountId);
+  if (balanceCents === undefined) return undefined;
+  const laterTransactions = selectMonthPartitions(state)
+    .filter(({ month }) => month >= getLocalMonth(date))
+    .flatMap(({ transactions }) => transactions.filter((transaction) => transaction.date > date));
+  const { balanceChangeCentsByAccountId } = computeTransactionTotals(laterTransactions);
+  return balanceCents - (balanceChangeCentsByAccountId.get(accountId) ?? 0);
 }
 
 /** Archived accounts count; deleted ones do not. */

@@ -1,0 +1,107 @@
+import { addLocalMonths } from '@daykeep/domain/dates';
+import { budgetLimitSchema, budgetSchema, findBudget } from '@daykeep/domain/finance';
+import { createAmountTextSchema, formatAmountInput } from '@daykeep/domain/money';
+import { useAppSelector, useFormatter, useRecordRepository, useRuntime } from '@daykeep/state/app';
+import { selectMonthSummary, setBudget } from '@daykeep/state/finance';
+import { Button, Field, FormBody, RowGroup, Screen } from '@daykeep/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useAttemptWrite } from '../../common/useAttemptWrite';
+import { useUndoableWrite } from '../../common/useUndoableWrite';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/RouteTable';
+import { CategoryPickerRow } from '../categories/CategoryPickerRow';
+import { FormAmountField } from '../parts/AmountField';
+import { Figure } from '../parts/Figure';
+import { useWriteAndClose } from '../parts/useWriteAndClose';
+
+export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>): ReactNode {
+  const { month } = route.params;
+  const navigation = useAppNavigation();
+  const { store } = useRuntime();
+  const records = useRecordRepository();
+  const attemptWrite = useAttemptWrite();
+  const writeWithUndo = useUndoableWrite();
+  const { decimalSeparator, formatDate } = useFormatter();
+  const [budget] = useState(() =>
+    findBudget(selectMonthSummary(store.getState(), month), route.params.categoryId),
+  );
+  const schema = z.object({
+    categoryId: budgetSchema.shape.categoryId,
+    limit: createAmountTextSchema(budgetLimitSchema, decimalSeparator),
+  });
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      categoryId: route.params.categoryId ?? '',
+      limit: budget ? formatAmountInput(budget.limitCents, decimalSeparator) : '',
+    },
+  });
+  const { field, fieldState } = useController({ control, name: 'categoryId' });
+  const writeAndClose = useWriteAndClose(formState.isDirty);
+
+  function writeLimit(categoryId: string, limitCents: number | null): void {
+    setBudget(records, store.getState(), { categoryId, month, limitCents });
+  }
+
+  function removeBudget(categoryId: string, limitCents: number): boolean {
+    return writeWithUndo('Budget removed', () => {
+      writeLimit(categoryId, null);
+      return () => writeLimit(categoryId, limitCents);
+    });
+  }
+
+  const saveBudget = handleSubmit(({ categoryId, limit }) =>
+    writeAndClose(() => attemptWrite(() => writeLimit(categoryId, limit))),
+  );
+  return (
+    <Screen
+      header={{
+        title: budget ? `${budget.category.name} budget` : 'New budget',
+        onCancel: navigation.goBack,
+      }}
+      footer={<Button label="Save budget" onPress={saveBudget} />}
+    >
+      <FormBody>
+        {!budget && (
+          <Field error={fieldState.error?.message}>
+            <RowGroup>
+              <CategoryPickerRow categoryId={field.value} onChange={field.onChange} isRequired />
+            </RowGroup>
+          </Field>
+        )}
+        <FormAmountField
+          control={control}
+          name="limit"
+          label="Monthly limit"
+          hint={`Applies from ${formatDate(month, 'monthYear')} on. Earlier months stay as they are.`}
+          autoFocus={route.params.categoryId !== undefined}
+          selectTextOnFocus
+          onSubmitEditing={() => void saveBudget()}
+        />
+        <PreviousSpending month={addLocalMonths(month, -1)} categoryId={field.value} />
+        {budget && (
+          <Button
+            label="Remove budget"
+            variant="text"
+            color="danger"
+            onPress={() => writeAndClose(() => removeBudget(budget.category.id, budget.limitCents))}
+          />
+        )}
+      </FormBody>
+    </Screen>
+  );
+}
+
+function PreviousSpending({ month, categoryId }: { month: string; categoryId: string }): ReactNode {
+  const { formatDate } = useFormatter();
+  const { spendingByCategory } = useAppSelector((state) => selectMonthSummary(state, month));
+  const spending = spendingByCategory.find(({ category }) => category?.id === categoryId);
+  return (
+    spending && (
+      <Figure label={`Spent in ${formatDate(month, 'month')}`} amountCents={spending.amountCents} />
+    )
+  );
+}

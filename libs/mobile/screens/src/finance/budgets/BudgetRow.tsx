@@ -1,0 +1,50 @@
+import { getSpentFraction, type CategoryBudget } from '@daykeep/domain/finance';
+import { useFormatter } from '@daykeep/state/app';
+import { Inline, ListRow, ProgressBar, Stack, Text } from '@daykeep/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CategoryIcon } from '../parts/CategoryIcon';
+
+export function BudgetRow({
+  budget,
+  onPress,
+}: {
+  budget: CategoryBudget;
+  onPress: () => void;
+}): ReactNode {
+  const { category, limitCents, spentCents, remainingCents } = budget;
+  const { formatMoney } = useFormatter();
+  const isExceeded = remainingCents < 0;
+  const remainingText = formatMoney(remainingCents) + (isExceeded ? '' : ' left');
+  const detail = `${formatMoney(spentCents)} of ${formatMoney(limitCents)}${isExceeded ? ' · over budget' : ''}`;
+  const title = (
+    <Stack gap="xs" style={styles.content}>
+      <Inline gap="xs" justify="space-between" isWrapping>
+        <Text numberOfLines={2} style={styles.name}>
+          {category.name}
+        </Text>
+        <Text variant="small" weight="semibold" color={isExceeded ? 'danger' : 'text'} isTabular>
+          {remainingText}
+        </Text>
+      </Inline>
+      <ProgressBar
+        label={`${category.name} budget used`}
+        progress={getSpentFraction(budget)}
+        color={isExceeded ? 'danger' : category.color}
+      />
+      <Text variant="caption" color="textMuted" isTabular>
+        {detail}
+      </Text>
+    </Stack>
+  );
+  return (
+    <ListRow
+      aria-label={`${category.name}, ${remainingText}, ${detail}`}
+      title={title}
+      leading={<CategoryIcon category={category} />}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingVertical: 2 }, name: { flexShrink: 1 } });

@@ -1,0 +1,84 @@
+import {
+  findBudget,
+  getMonthRange,
+  type Category,
+  type CategoryAmount,
+  type CategoryBudget,
+} from '@daykeep/domain/finance';
+import { useAppSelector } from '@daykeep/state/app';
+import { selectMonthSummary } from '@daykeep/state/finance';
+import { EmptyRow, ListRow, SectionListBody } from '@daykeep/ui';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import type { ReactNode } from 'react';
+import { usePullToRefresh } from '../../common/usePullToRefresh';
+import { useAppNavigation } from '../../navigation/hooks';
+import { CategoryIcon, NO_CATEGORY_LABEL } from '../parts/CategoryIcon';
+import { ImportStatementLink } from '../parts/ImportStatementLink';
+import { MoneyText } from '../parts/MoneyText';
+import type { MonthSwitcherProps } from '../parts/MonthSwitcher';
+import { BudgetRow } from './BudgetRow';
+import { MonthCard } from './MonthCard';
+
+export function BudgetsView({
+  viewSwitcher,
+  ...monthProps
+}: MonthSwitcherProps & { viewSwitcher: ReactNode }): ReactNode {
+  const { month } = monthProps;
+  const navigation = useAppNavigation();
+  const refreshProps = usePullToRefresh();
+  const summary = useAppSelector((state) => selectMonthSummary(state, month));
+  const otherSpending = summary.spendingByCategory.filter(
+    ({ category }) => !findBudget(summary, category?.id),
+  );
+  const editAction = { label: 'Edit', onPress: () => navigation.navigate('Budgets', { month }) };
+
+  function openTransactions(category: Category | undefined): void {
+    navigation.navigate('TransactionList', {
+      title: category?.name ?? NO_CATEGORY_LABEL,
+      filter: { categoryIds: [category?.id ?? null], ...getMonthRange(month) },
+    });
+  }
+
+  function renderItem(item: CategoryBudget | CategoryAmount): ReactNode {
+    const onPress = (): void => openTransactions(item.category);
+    if ('limitCents' in item) return <BudgetRow budget={item} onPress={onPress} />;
+    return (
+      <ListRow
+        title={item.category?.name ?? NO_CATEGORY_LABEL}
+        leading={<CategoryIcon category={item.category} />}
+        trailing={<MoneyText variant="small" amountCents={item.amountCents} />}
+        onPress={onPress}
+      />
+    );
+  }
+
+  return (
+    <SectionListBody<CategoryBudget | CategoryAmount>
+      {...refreshProps}
+      sections={[
+        { key: 'budgets', title: 'Budgets', action: editAction, items: summary.budgets },
+        { key: 'other', title: 'Spent without a budget', items: otherSpending },
+      ]}
+      getKey={({ category }) => category?.id ?? 'none'}
+      renderItem={renderItem}
+      header={
+        <>
+          {viewSwitcher}
+          <MonthCard {...monthProps} hasChart />
+          {summary.budgets.length === 0 && (
+            <EmptyRow
+              icon={PiggyBank}
+              title="No budgets yet"
+              message="Give a category a monthly limit."
+              action={{
+                label: 'Set a budget',
+                onPress: () => navigation.navigate('BudgetEditor', { month }),
+              }}
+            />
+          )}
+        </>
+      }
+      empty={<ImportStatementLink />}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  categorySchema,
+  findCategoryByName,
+  suggestCategoryStyle,
+  type Category,
+} from '@daykeep/domain/finance';
+import { useAppSelector, useRecordRepository, useRuntime } from '@daykeep/state/app';
+import { saveCategoryEdits, selectCategory, selectCategoryIndex } from '@daykeep/state/finance';
+import { Button, ColorPicker, FormBody, IconPicker, Screen } from '@daykeep/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormTextField } from '../../common/FormTextField';
+import { MissingRecordScreen } from '../../common/MissingRecordScreen';
+import { useAttemptWrite } from '../../common/useAttemptWrite';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/RouteTable';
+import { useWriteAndClose } from '../parts/useWriteAndClose';
+import { CategoryActions } from './CategoryActions';
+
+export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): ReactNode {
+  const { store } = useRuntime();
+  const categoryId = route.params?.categoryId;
+  const [category] = useState(() => selectCategory(store.getState(), categoryId));
+  return categoryId && !category ? <MissingRecordScreen /> : <CategoryEditor category={category} />;
+}
+
+function CategoryEditor({ category }: { category: Category | undefined }): ReactNode {
+  const navigation = useAppNavigation();
+  const { store } = useRuntime();
+  const records = useRecordRepository();
+  const attemptWrite = useAttemptWrite();
+  const index = useAppSelector(selectCategoryIndex);
+  const { shape } = categorySchema;
+  const uniqueNameSchema = shape.name.refine(
+    (name) => [undefined, category?.id].includes(findCategoryByName(index, name)?.id),
+    category
+      ? 'Another category has this name. To combine the two, choose Merge.'
+      : 'You already have a category with this name.',
+  );
+  const { icon, color } = category ?? suggestCategoryStyle('', index.categories.length);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(
+      z.object({ name: uniqueNameSchema, icon: shape.icon, color: shape.color }),
+    ),
+    defaultValues: { name: category?.name ?? '', icon, color },
+  });
+  const iconField = useController({ control, name: 'icon' }).field;
+  const colorField = useController({ control, name: 'color' }).field;
+  const writeAndClose = useWriteAndClose(formState.isDirty);
+
+  const saveCategory = handleSubmit((fields) =>
+    writeAndClose(() =>
+      attemptWrite(() =>
+        category
+          ? saveCategoryEdits(records, store.getState(), category, fields)
+          : records.create('category', fields),
+      ),
+    ),
+  );
+
+  return (
+    <Screen
+      header={{ title: category ? 'Edit category' : 'New category', onCancel: navigation.goBack }}
+      footer={<Button label="Save category" onPress={saveCategory} />}
+    >
+      <FormBody>
+        <FormTextField
+          control={control}
+          name="name"
+          label="Category name"
+          autoFocus={!category}
+          returnKeyType="done"
+        />
+        {category && <CategoryActions category={category} writeAndClose={writeAndClose} />}
+        <ColorPicker label="Color" value={colorField.value} onChange={colorField.onChange} />
+        <IconPicker
+          label="Icon"
+          value={iconField.value}
+          color={colorField.value}
+          onChange={iconField.onChange}
+        />
+      </FormBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useAppSelector } from '@daykeep/state/app';
+import { selectCategoriesByUse, selectCategory } from '@daykeep/state/finance';
+import { Chip, ChipGroup, getCatalogIcon } from '@daykeep/ui';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { CategorySheets, type VisibleCategorySheet } from '../categories/CategorySheets';
+import { changeFormValues, type TransactionForm } from './useTransactionForm';
+
+const MAX_CHIP_COUNT = 5;
+
+/** The most used categories, one tap each, and the way to all others. */
+export function CategoryChips({ form }: { form: TransactionForm }): ReactNode {
+  const [type, categoryId] = useWatch({ control: form.control, name: ['type', 'categoryId'] });
+  const [visibleSheet, setVisibleSheet] = useState<VisibleCategorySheet>(null);
+  const categories = useAppSelector((state) => selectCategoriesByUse(state, type));
+  const selectedCategory = useAppSelector((state) => selectCategory(state, categoryId));
+  const chipCategories = categories.slice(0, MAX_CHIP_COUNT);
+  if (selectedCategory && !chipCategories.includes(selectedCategory)) {
+    chipCategories[MAX_CHIP_COUNT - 1] = selectedCategory;
+  }
+  const changeCategory = (id: string | null): void => changeFormValues(form, { categoryId: id });
+
+  return (
+    <>
+      <ChipGroup label="Category">
+        {chipCategories.map((category) => (
+          <Chip
+            key={category.id}
+            label={category.name}
+            icon={getCatalogIcon(category.icon)}
+            iconColor={category.color}
+            isSelected={category === selectedCategory}
+            onPress={() => changeCategory(category === selectedCategory ? null : category.id)}
+          />
+        ))}
+        {categories.length > MAX_CHIP_COUNT ? (
+          <Chip
+            label="More"
+            aria-label="More categories"
+            icon={Ellipsis}
+            onPress={() => setVisibleSheet('options')}
+          />
+        ) : (
+          <Chip label="New category" icon={Plus} onPress={() => setVisibleSheet('creation')} />
+        )}
+      </ChipGroup>
+      <CategorySheets
+        visibleSheet={visibleSheet}
+        onVisibleSheetChange={setVisibleSheet}
+        categoryId={categoryId}
+        onChange={changeCategory}
+      />
+    </>
+  );
+}

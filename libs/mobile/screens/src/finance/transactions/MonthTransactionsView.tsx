@@ -1,0 +1,37 @@
+import { useAppSelector, useFormatter } from '@daykeep/state/app';
+import { selectMonthTransactions } from '@daykeep/state/finance';
+import { EmptyState } from '@daykeep/ui';
+import Receipt from 'lucide-react-native/icons/receipt';
+import type { ReactNode } from 'react';
+import { MonthCard } from '../budgets/MonthCard';
+import { useImportAction } from '../parts/ImportStatementLink';
+import type { MonthSwitcherProps } from '../parts/MonthSwitcher';
+import { TransactionsByDayBody } from './TransactionsByDayBody';
+
+export function MonthTransactionsView({
+  viewSwitcher,
+  ...monthProps
+}: MonthSwitcherProps & { viewSwitcher: ReactNode }): ReactNode {
+  const { formatDate } = useFormatter();
+  const importAction = useImportAction();
+  const transactions = useAppSelector((state) => selectMonthTransactions(state, monthProps.month));
+  return (
+    <TransactionsByDayBody
+      transactions={transactions}
+      header={
+        <>
+          {viewSwitcher}
+          <MonthCard {...monthProps} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={Receipt}
+          title={`No transactions in ${formatDate(monthProps.month, 'month')}`}
+          message="Add one below, or bring them in from your bank."
+          action={importAction}
+        />
+      }
+    />
+  );
+}

@@ -1,6 +1,7 @@
 import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
 import type { SagaIterator } from 'redux-saga';
 import { call, delay, fork } from 'redux-saga/effects';
+import { warmMonthCaches } from '../finance/warmMonthCaches';
 import { purgeSaga } from '../settings/purgeSaga';
 import { syncSaga } from '../sync';
 import type { Runtime } from './Runtime';
@@ -17,6 +18,7 @@ export function* runBackgroundWork(runtime: Runtime): SagaIterator {
   yield fork(restartOnError, async () => retryUnreadableEnvelopes(runtime.database));
   yield fork(restartOnError, () => purgeSaga(runtime.database));
   yield fork(restartOnError, () => syncSaga(runtime.database, runtime.synchronize));
+  yield fork(restartOnError, () => warmMonthCaches(runtime.store.getState()));
 }
 
 /** A job that fails, on a full disk for example, runs again later and stops no other job. */

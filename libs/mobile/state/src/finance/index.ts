@@ -4,4 +4,3 @@ export * from './selectors';
 export * from './suggestions';
 export * from './transactionSearch';
 export * from './useTransactionSearch';
-export * from './warmMonthCaches';

@@ -34,7 +34,7 @@ export const TransactionRow = memo(function TransactionRow({
   accountId,
 }: TransactionRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { formatDate, formatMoney } = useFormatter();
+  const { formatDate } = useFormatter();
   const index = useAppSelector(selectCategoryIndex);
   const sourceName = useRecord('account', transaction.accountId)?.name ?? DELETED_ACCOUNT_LABEL;
   const destinationName =
@@ -71,7 +71,6 @@ export const TransactionRow = memo(function TransactionRow({
 
   return (
     <ListRow
-      aria-label={`${title}, ${formatMoney(amountCents, { showsPlusSign })}, ${subtitle}`}
       title={title}
       subtitle={subtitle}
       leading={renderIcon()}

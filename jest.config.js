@@ -20,6 +20,11 @@ const commonConfig = {
   roots: ['apps/mobile/src', 'libs', 'dev', 'tests'].map((directory) => `<rootDir>/${directory}`),
   transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  // Jest's resolver misreads the two-wildcard pattern in chrono-node's `exports`; Node's does not.
+  moduleNameMapper: {
+    ...reactNativePreset.moduleNameMapper,
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
+  },
 };
 
 function createScreenProject(platform) {

@@ -19,24 +19,44 @@ export type Project = RecordWith<typeof projectSchema>;
 
 export const projectDefinition = defineRecord({ schema: projectSchema });
 
-const checklistItemSchema = z.looseObject({
+export const MAX_STEP_COUNT = 200;
+export const MAX_STEP_TITLE_LENGTH = 200;
+
+export const checklistItemSchema = z.looseObject({
   id: z.string(),
-  title: createTitleSchema(200, 'Give the step a title.'),
+  title: createTitleSchema(MAX_STEP_TITLE_LENGTH, 'Give the step a title.'),
   isDone: z.boolean(),
 });
+export type ChecklistItem = z.output<typeof checklistItemSchema>;
 
-export const taskSchema = z.looseObject({
+/** The fields that a repeating task passes on to its next occurrence. */
+export const taskContentSchema = z.object({
   title: createTitleSchema(200, 'Give the task a title.'),
   notes: createTextSchema(20_000).nullable().default(null),
   projectId: recordIdSchema.nullable().default(null),
   dueAt: localDateOrTimeSchema.nullable().default(null),
   priority: z.enum(['low', 'med', 'high']).default('low'),
+  checklist: z
+    .array(checklistItemSchema)
+    .max(MAX_STEP_COUNT, `A task holds up to ${MAX_STEP_COUNT} steps.`)
+    .optional(),
+  /** Minutes before the due time, or before 09:00 for a task without a time. */
+  reminderOffsetsMin: z.array(z.int().min(0).max(10_080)).optional(),
+});
+export type TaskContent = z.output<typeof taskContentSchema>;
+
+export const taskSchema = z.looseObject({
+  ...taskContentSchema.shape,
   status: z.enum(['todo', 'doing', 'done']).default('todo'),
   doneAt: instantSchema.nullable().default(null),
-  checklist: z.array(checklistItemSchema).max(200, 'A task holds up to 200 steps.').optional(),
-  /** Minutes before the due time. */
-  reminderOffsetsMin: z.array(z.int().min(0).max(10_080)).optional(),
-  repeat: z.looseObject({ rule: repeatRuleSchema, startAt: localDateOrTimeSchema }).optional(),
+  repeat: z
+    .looseObject({
+      rule: repeatRuleSchema,
+      startAt: localDateOrTimeSchema,
+      /** Set once this occurrence alone was edited: the content that the series continues with. */
+      template: taskContentSchema.optional(),
+    })
+    .optional(),
   /** Set on a task that the app created as an occurrence of a repeating one. */
   occurrence: z.looseObject({ seriesId: recordIdSchema, date: z.iso.date() }).optional(),
   /** Set on the renewal task of a document. */

@@ -35,11 +35,17 @@ export function TaskDetailsLine({
       ? formatOverdueDuration(dueAt, today)
       : null;
   const dueText = overdueText ?? (dueAt && formatDueText(dueAt, listDate, today, formatter));
+  const isDoing = task.status === 'doing';
   const doneStepCount = checklist.filter(({ isDone }) => isDone).length;
 
-  if (!dueText && !project && checklist.length === 0 && !notes) return null;
+  if (!isDoing && !dueText && !project && checklist.length === 0 && !notes) return null;
   return (
     <Inline isWrapping style={styles.line}>
+      {isDoing && (
+        <Text variant="caption" color="accent" weight="semibold">
+          Doing
+        </Text>
+      )}
       {dueText ? (
         <Text
           variant="caption"

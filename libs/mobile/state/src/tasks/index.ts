@@ -1,3 +1,6 @@
+export * from './projectDeletion';
 export * from './projectSelectors';
 export * from './taskCompletion';
+export * from './taskSearch';
 export * from './taskSelectors';
+export * from './taskWrites';

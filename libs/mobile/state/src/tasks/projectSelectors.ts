@@ -1,5 +1,6 @@
 import {
   getProjectProgress,
+  groupTasks,
   OPEN_TASK_PARTITION,
   type Project,
   type ProjectProgress,
@@ -7,23 +8,17 @@ import {
 } from '@daykeep/domain/tasks';
 import { compareText } from '@daykeep/domain/text';
 import { createSelector } from '@reduxjs/toolkit';
-import { memoizeByIdentity, selectRecords, selectTable, type RecordsState } from '../records';
+import { memoizeByIdentity, selectRecords, type RecordsState } from '../records';
+import { selectAllOpenTasks, selectDoneTaskPartitions, selectTaskTable } from './taskSelectors';
 
 type State = { records: RecordsState };
 
 const NO_TASKS: readonly Task[] = [];
 
-const groupTasksByProject = memoizeByIdentity((tasks: readonly Task[]) => {
-  const tasksByProjectId = new Map<string | null, Task[]>();
-  for (const task of tasks) {
-    const projectTasks = tasksByProjectId.get(task.projectId);
-    if (projectTasks) projectTasks.push(task);
-    else tasksByProjectId.set(task.projectId, [task]);
-  }
-  return tasksByProjectId;
-});
+const groupTasksByProject = memoizeByIdentity((tasks: readonly Task[]) =>
+  groupTasks(tasks, ({ projectId }) => projectId),
+);
 
-const selectTaskTable = (state: State) => selectTable(state, 'task');
 const selectProjectId = (_state: State, projectId: string): string => projectId;
 
 /** Every project, oldest first. */
@@ -63,4 +58,17 @@ export const selectProjectProgress = createSelector(
     }
     return getProjectProgress(doneCount, totalCount);
   },
+);
+
+/** In due order. */
+export const selectProjectOpenTasks = createSelector(
+  [selectAllOpenTasks, selectProjectId],
+  (tasks, projectId): readonly Task[] => tasks.filter((task) => task.projectId === projectId),
+);
+
+/** The most recently completed task is first. */
+export const selectProjectDoneTasks = createSelector(
+  [selectDoneTaskPartitions, selectProjectId],
+  (partitions, projectId): readonly Task[] =>
+    partitions.flatMap((tasks) => groupTasksByProject(tasks).get(projectId) ?? NO_TASKS),
 );

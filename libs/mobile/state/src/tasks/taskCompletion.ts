@@ -1,16 +1,23 @@
 import type { RecordRepository } from '@daykeep/core/records';
+import { toLocalDate } from '@daykeep/domain/dates';
+import { addNextOccurrence, returnToOccurrence } from './nextOccurrence';
 
 export type Undo = () => void;
 
 /**
- * Marks a task done at `now` (epoch milliseconds) and returns the reversal. Does nothing if the
- * task is done or deleted.
+ * Marks a task done at `now` (epoch milliseconds), adds its next occurrence if it repeats, and
+ * returns the reversal. Does nothing if the task is done or deleted.
  */
 export function completeTask(records: RecordRepository, taskId: string, now: number): Undo {
   const task = records.get('task', taskId);
   if (!task || task.status === 'done') return () => {};
-  records.update('task', taskId, { status: 'done', doneAt: new Date(now).toISOString() });
-  return () => reopenTask(records, taskId, task.status === 'doing' ? 'doing' : 'todo');
+  const previousStatus = task.status;
+  records.store.runBatch(() => {
+    // The next occurrence is written first, so that a crash cannot end the series.
+    addNextOccurrence(records, task, toLocalDate(now));
+    records.update('task', taskId, { status: 'done', doneAt: new Date(now).toISOString() });
+  });
+  return () => reopenTask(records, taskId, previousStatus);
 }
 
 /** Does nothing unless the task is done. */
@@ -19,6 +26,7 @@ export function reopenTask(
   taskId: string,
   status: 'todo' | 'doing' = 'todo',
 ): void {
-  if (records.get('task', taskId)?.status !== 'done') return;
-  records.update('task', taskId, { status, doneAt: null });
+  const task = records.get('task', taskId);
+  if (task?.status !== 'done') return;
+  records.store.runBatch(() => returnToOccurrence(records, task, { status, doneAt: null }));
 }

@@ -3,6 +3,7 @@ import {
   compareDoneTasks,
   compareOpenTasks,
   getDueDate,
+  groupTasks,
   OPEN_TASK_PARTITION,
   type Task,
 } from '@daykeep/domain/tasks';
@@ -14,6 +15,7 @@ import {
   selectRecords,
   selectTable,
   type RecordsState,
+  type RecordTable,
 } from '../records';
 import { createIncrementalSort } from './createIncrementalSort';
 
@@ -21,7 +23,7 @@ type State = { records: RecordsState };
 
 const NO_TASKS: readonly Task[] = [];
 
-const selectTaskTable = (state: State) => selectTable(state, 'task');
+export const selectTaskTable = (state: State): RecordTable<'task'> => selectTable(state, 'task');
 const sortDoneTasks = memoizeByIdentity((tasks: readonly Task[]) =>
   [...tasks].sort(compareDoneTasks),
 );
@@ -42,26 +44,31 @@ export const selectOpenTasks = createSelector(
   },
 );
 
-/** The most recently completed task is first. */
-export const selectDoneTasks = createSelector([selectTaskTable], (table): readonly Task[] => {
-  const months = Object.keys(table).filter((partition) => partition !== OPEN_TASK_PARTITION);
-  months.sort().reverse();
-  return NO_TASKS.concat(...months.map((month) => sortDoneTasks(table[month] ?? NO_TASKS)));
-});
+export const selectOpenTasksWithStatus = createSelector(
+  [selectOpenTasks, (_state: State, status: 'todo' | 'doing') => status],
+  (tasks, status): readonly Task[] => tasks.filter((task) => task.status === status),
+);
 
+/** One list for each month. The most recently completed task is first. */
+export const selectDoneTaskPartitions = createSelector([selectTaskTable], (table) =>
+  Object.keys(table)
+    .filter((partition) => partition !== OPEN_TASK_PARTITION)
+    .sort()
+    .reverse()
+    .map((month): readonly Task[] => sortDoneTasks(table[month] ?? NO_TASKS)),
+);
+
+/** The most recently completed task is first. */
+export const selectDoneTasks = createSelector(
+  [selectDoneTaskPartitions],
+  (partitions): readonly Task[] => NO_TASKS.concat(...partitions),
+);
+
+/** Tasks without a due date are under the key null. */
 export const selectOpenTasksByDueDate = createSelector(
   [selectOpenTasks],
-  (tasks): ReadonlyMap<string, readonly Task[]> => {
-    const tasksByDate = new Map<string, Task[]>();
-    for (const task of tasks) {
-      if (!task.dueAt) break;
-      const date = getDueDate(task.dueAt);
-      const tasksOnDate = tasksByDate.get(date);
-      if (tasksOnDate) tasksOnDate.push(task);
-      else tasksByDate.set(date, [task]);
-    }
-    return tasksByDate;
-  },
+  (tasks): ReadonlyMap<string | null, readonly Task[]> =>
+    groupTasks(tasks, ({ dueAt }) => dueAt && getDueDate(dueAt)),
 );
 
 /** The open tasks that are due on the local `date`. */

@@ -1,0 +1,95 @@
+import type { Project } from '@daykeep/domain/tasks';
+import { formatCount } from '@daykeep/domain/text';
+import { useAppSelector } from '@daykeep/state/app';
+import { selectActiveProjects, selectArchivedProjects } from '@daykeep/state/tasks';
+import { Card, IconTile, Inline, ProgressRing, spacing, Stack, Text } from '@daykeep/ui';
+import Archive from 'lucide-react-native/icons/archive';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/hooks';
+import { formatProgress, useProjectProgress } from './useProjectProgress';
+
+const GRAPHIC_SIZE = 32;
+
+/** The horizontal list of projects at the top of Tasks. */
+export const ProjectCards = memo(function ProjectCards(): ReactNode {
+  const navigation = useAppNavigation();
+  const projects = useAppSelector(selectActiveProjects);
+  const archivedCount = useAppSelector(selectArchivedProjects).length;
+  if (projects.length === 0 && archivedCount === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      {projects.map((project) => (
+        <ProjectCard key={project.id} project={project} />
+      ))}
+      {archivedCount > 0 && (
+        <SummaryCard
+          title="Archived"
+          subtitle={formatCount(archivedCount, 'project')}
+          onPress={() => navigation.navigate('ArchivedProjects')}
+        >
+          <IconTile icon={Archive} color="slate" size={GRAPHIC_SIZE} shape="circle" />
+        </SummaryCard>
+      )}
+    </ScrollView>
+  );
+});
+
+function ProjectCard({ project }: { project: Project }): ReactNode {
+  const navigation = useAppNavigation();
+  const progress = useProjectProgress(project.id);
+  return (
+    <SummaryCard
+      title={project.name}
+      subtitle={formatProgress(progress)}
+      onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
+    >
+      <ProgressRing
+        label={`${project.name} progress`}
+        progress={progress.fraction}
+        color={project.color}
+        size={GRAPHIC_SIZE}
+      />
+      <Text variant="caption" weight="semibold" color="textMuted" isTabular>
+        {`${progress.percentage}%`}
+      </Text>
+    </SummaryCard>
+  );
+}
+
+interface SummaryCardProps {
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+  /** Drawn in a row above the title. */
+  children: ReactNode;
+}
+
+function SummaryCard({ title, subtitle, onPress, children }: SummaryCardProps): ReactNode {
+  return (
+    <Card aria-label={`${title}, ${subtitle}`} onPress={onPress} style={styles.card}>
+      <Inline justify="space-between">{children}</Inline>
+      <Stack gap="none">
+        <Text variant="small" weight="semibold" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The cards scroll through the screen's gutter to its edge.
+  scroll: { marginHorizontal: -spacing.gutter },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  card: { minWidth: 132, maxWidth: 220, gap: 6, padding: spacing.md },
+});

@@ -59,7 +59,21 @@ export class RecordRepository {
     const fields = validateRecordFields(this.crypto, type, input);
     const id = this.createId(type, fields);
     if (this.store.getEntry(id)) return null;
-    return this.writeVersion(type, id, fields, { isGenerated: true }) as RecordOf<Type>;
+    return this.writeVersion(type, id, fields, { generatedAt: EARLIEST_TIME }) as RecordOf<Type>;
+  }
+
+  /**
+   * Creates or replaces a record on the app's initiative, as of the past instant `generatedAt`, so
+   * that a user's later edit wins over a device that repeats this call late.
+   */
+  regenerate<Type extends RecordType>(
+    type: Type,
+    input: RecordInput<Type>,
+    generatedAt: string,
+  ): RecordOf<Type> {
+    const fields = validateRecordFields(this.crypto, type, input);
+    const id = this.createId(type, fields);
+    return this.writeVersion(type, id, fields, { generatedAt }) as RecordOf<Type>;
   }
 
   /** Writes a new live version under a known `id`, whether or not the record exists. */
@@ -133,7 +147,7 @@ export class RecordRepository {
     type: RecordType,
     id: string,
     fields: RecordFields,
-    { isDeleted = false, isGenerated = false } = {},
+    { isDeleted = false, generatedAt }: { isDeleted?: boolean; generatedAt?: string } = {},
   ): AnyRecord {
     const previousEntry = this.store.getEntry(id);
     const previousTime = previousEntry ? Date.parse(previousEntry.record.updatedAt) : 0;
@@ -142,7 +156,7 @@ export class RecordRepository {
       ...fields,
       id,
       createdAt: previousEntry?.record.createdAt ?? time,
-      updatedAt: isGenerated ? EARLIEST_TIME : time,
+      updatedAt: generatedAt ?? time,
       deletedAt: isDeleted ? time : null,
       versionId: this.crypto.createUuid(),
     };

@@ -2,6 +2,8 @@ import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
 import type { SagaIterator } from 'redux-saga';
 import { call, delay, fork } from 'redux-saga/effects';
 import { warmMonthCaches } from '../finance/warmMonthCaches';
+import { budgetNotificationSaga } from '../notifications';
+import { reminderSaga } from '../reminders';
 import { purgeSaga } from '../settings/purgeSaga';
 import { syncSaga } from '../sync';
 import type { Runtime } from './Runtime';
@@ -19,6 +21,8 @@ export function* runBackgroundWork(runtime: Runtime): SagaIterator {
   yield fork(restartOnError, () => purgeSaga(runtime.database));
   yield fork(restartOnError, () => syncSaga(runtime.database, runtime.synchronize));
   yield fork(restartOnError, () => warmMonthCaches(runtime.store.getState()));
+  yield fork(restartOnError, () => reminderSaga(runtime));
+  yield fork(restartOnError, () => budgetNotificationSaga(runtime));
 }
 
 /** A job that fails, on a full disk for example, runs again later and stops no other job. */

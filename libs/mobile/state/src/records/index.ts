@@ -1,2 +1,3 @@
+export * from './matchRecordChanges';
 export * from './recordsSlice';
 export * from './selectors';

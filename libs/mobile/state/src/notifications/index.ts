@@ -1,0 +1,3 @@
+export * from './budgetNotificationSaga';
+export * from './selectors';
+export * from './setNotificationsRead';

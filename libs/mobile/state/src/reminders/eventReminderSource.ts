@@ -1,0 +1,61 @@
+import {
+  getFirstOccurrence,
+  getOccurrenceStartAt,
+  MINUTES_PER_UNIT,
+  SERIES_PARTITION,
+  type CalendarEvent,
+  type EventSeries,
+} from '@daykeep/domain/calendar';
+import { createEventReminders, getCandidateDates } from '@daykeep/domain/reminders';
+import { getSeriesIndex } from '../calendar';
+import { selectLocale } from '../environment';
+import { memoizeByIdentity, selectPartition, selectTable } from '../records';
+import { collectReminders, type ReminderSource, type RemindersState } from './ReminderSource';
+
+const listEventsWithReminders = memoizeByIdentity((events: readonly CalendarEvent[]) =>
+  events.filter(({ reminderOffsetsMin }) => reminderOffsetsMin.length > 0),
+);
+
+function selectEventsWithReminders(state: RemindersState): CalendarEvent[] {
+  return Object.values(selectTable(state, 'event')).flatMap(listEventsWithReminders);
+}
+
+function selectSeriesById(state: RemindersState): ReadonlyMap<string, EventSeries> {
+  return getSeriesIndex(selectPartition(state, 'event', SERIES_PARTITION)).seriesById;
+}
+
+export const eventReminderSource: ReminderSource = {
+  type: 'event',
+  recordTypes: ['event'],
+
+  listReminders(state, reminderWindow) {
+    const { timeZone } = reminderWindow;
+    const seriesById = selectSeriesById(state);
+    const singleEventDates = getCandidateDates(reminderWindow, MINUTES_PER_UNIT.week);
+    return collectReminders(selectEventsWithReminders(state), (event) => {
+      const series = seriesById.get(event.id);
+      if (series) {
+        const maxOffsetMin = Math.max(...event.reminderOffsetsMin);
+        const { firstDate, lastDate } = getCandidateDates(reminderWindow, maxOffsetMin);
+        return series
+          .listOccurrences(firstDate, lastDate, timeZone)
+          .flatMap((occurrence) => createEventReminders(occurrence, reminderWindow));
+      }
+      const startDate = event.startAt.slice(0, 10);
+      if (startDate < singleEventDates.firstDate || startDate > singleEventDates.lastDate)
+        return [];
+      return createEventReminders(getFirstOccurrence(event, timeZone), reminderWindow);
+    });
+  },
+
+  isPending(state, { sourceId, occurrenceKey }) {
+    const { timeZone } = selectLocale(state);
+    const event = selectEventsWithReminders(state).find(({ id }) => id === sourceId);
+    if (!event) return false;
+    const series = selectSeriesById(state).get(sourceId);
+    const occurrence = series
+      ? series.findOccurrence(occurrenceKey, timeZone)
+      : getFirstOccurrence(event, timeZone);
+    return occurrence !== null && getOccurrenceStartAt(occurrence) === occurrenceKey;
+  },
+};

@@ -1,0 +1,4 @@
+export * from './listReminders';
+export * from './reminderResponses';
+export * from './reminderSaga';
+export * from './reminderSources';

@@ -1,0 +1,79 @@
+import type { NotificationPermission, ScheduledNotification } from '@daykeep/core/platform';
+import type { RecordRepository } from '@daykeep/core/records';
+import {
+  formatReminderBody,
+  formatReminderId,
+  isSnoozedReminderId,
+  parseReminderId,
+  type Reminder,
+} from '@daykeep/domain/reminders';
+import { MINUTE_MS, toWallClock } from '@daykeep/domain/timeZones';
+import type { SagaIterator } from 'redux-saga';
+import { call } from 'redux-saga/effects';
+import type { Runtime } from '../app/Runtime';
+import { selectFormatter, selectLocale } from '../environment';
+import type { RemindersState } from './ReminderSource';
+import { findReminderSource } from './reminderSources';
+
+/** Android allows 50. The other two leave room for a snooze while the app is not running. */
+export const MAX_SCHEDULED_COUNT = 48;
+
+/** Android can deliver an inexact alarm this late. */
+const DELIVERY_DELAY_MS = 60 * MINUTE_MS;
+
+function createScheduledNotification(
+  records: RecordRepository,
+  state: RemindersState,
+  reminder: Reminder,
+): ScheduledNotification {
+  const { title, fireAt, sourceType, isRepeating } = reminder;
+  const fireDate = toWallClock(fireAt, selectLocale(state).timeZone).date;
+  const body = formatReminderBody(reminder, selectFormatter(state), fireDate);
+  return {
+    id: formatReminderId(reminder, records.deriveId('notification', [title, body])),
+    title,
+    body,
+    fireAt,
+    data: {
+      isRepeating: String(isRepeating),
+      recordBody: formatReminderBody(reminder, selectFormatter(state)),
+    },
+    actions: findReminderSource(sourceType)?.complete ? ['done', 'snooze'] : ['snooze'],
+  };
+}
+
+/** A snoozed or undelivered notification is not upcoming, but stays while its source is pending. */
+function isAwaitingDelivery(state: RemindersState, id: string, now: number): boolean {
+  const target = parseReminderId(id);
+  if (!target) return false;
+  const isDelayed = target.fireAt <= now && target.fireAt > now - DELIVERY_DELAY_MS;
+  if (!isDelayed && !isSnoozedReminderId(id)) return false;
+  return findReminderSource(target.sourceType)?.isPending(state, target) ?? false;
+}
+
+/** Makes the system's schedule equal the first of `reminders`, with the fewest calls. */
+export function* scheduleReminders(
+  { services: { notificationScheduler: scheduler, clock }, database }: Runtime,
+  state: RemindersState,
+  reminders: readonly Reminder[],
+): SagaIterator {
+  let permission: NotificationPermission = yield call(() => scheduler.getPermission());
+  // Reminders also arrive by sync and import, where no editor has asked.
+  if (permission === 'undetermined' && reminders.length > 0 && state.environment.isForeground) {
+    permission = yield call(() => scheduler.requestPermission());
+  }
+
+  const scheduledIds: string[] = yield call(() => scheduler.getScheduledIds());
+  const awaitedIds = scheduledIds.filter((id) => isAwaitingDelivery(state, id, clock.now()));
+  const capacity = permission === 'granted' ? MAX_SCHEDULED_COUNT - awaitedIds.length : 0;
+  const notifications = reminders
+    .slice(0, Math.max(0, capacity))
+    .map((reminder) => createScheduledNotification(database.records, state, reminder));
+
+  const expectedIds = new Set([...awaitedIds, ...notifications.map(({ id }) => id)]);
+  yield call(() => scheduler.cancel(scheduledIds.filter((id) => !expectedIds.has(id))));
+  for (const notification of notifications) {
+    if (scheduledIds.includes(notification.id) || notification.fireAt <= clock.now()) continue;
+    yield call(() => scheduler.schedule(notification));
+  }
+}

@@ -71,7 +71,12 @@ describeInTimeZones('completion', () => {
   test('omits the days before the habit was created', () => {
     const habit = { ...WEEKDAYS, createdAt: new Date('2027-01-07T23:30').toISOString() };
 
-    const completion = getHabitCompletion(habit, createHistory('2027-01-08'), '2027-01-01', '2027-01-12');
+    const completion = getHabitCompletion(
+      habit,
+      createHistory('2027-01-08'),
+      '2027-01-01',
+      '2027-01-12',
+    );
 
     expect(completion).toEqual({ dueCount: 4, checkedCount: 1 });
   });
@@ -79,14 +84,24 @@ describeInTimeZones('completion', () => {
   test('starts at a check that precedes the creation', () => {
     const habit = { ...DAILY, createdAt: new Date('2027-01-12T00:30').toISOString() };
 
-    const completion = getHabitCompletion(habit, createHistory('2027-01-10'), '2027-01-01', '2027-01-12');
+    const completion = getHabitCompletion(
+      habit,
+      createHistory('2027-01-10'),
+      '2027-01-01',
+      '2027-01-12',
+    );
 
     expect(completion).toEqual({ dueCount: 3, checkedCount: 1 });
   });
 });
 
 test('a habit on chosen days needs at least one day', () => {
-  const result = habitSchema.safeParse({ title: 'Swim', frequency: 'chosenDays', icon: 'repeat', color: 'blue' });
+  const result = habitSchema.safeParse({
+    title: 'Swim',
+    frequency: 'chosenDays',
+    icon: 'repeat',
+    color: 'blue',
+  });
 
   expect(result.error?.issues[0]?.message).toBe('Choose at least one day.');
 });

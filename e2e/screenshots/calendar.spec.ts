@@ -47,7 +47,7 @@ test('Calendar, with records', async ({ createDevice }) => {
   await captureScreen(device, 'event-delete-scope');
 });
 
-test('Calendar, with long text and at twice the text size', async ({ createDevice }) => {
+test('Calendar, with long text', async ({ createDevice }) => {
   const device = await startCalendar(createDevice, {
     includeRecords: true,
     startTime: '2027-09-14T09:41',
@@ -64,7 +64,14 @@ test('Calendar, with long text and at twice the text size', async ({ createDevic
   await pickValue(page, 'End date', '2027-09-25');
   await saveEvent(page);
   await captureScreen(device, 'calendar-long-text', { allWidths: true });
-  await device.updateSettings({ textScale: 2 });
+});
+
+test('Calendar, at twice the text size', async ({ createDevice }) => {
+  const device = await startCalendar(createDevice, {
+    includeRecords: true,
+    settings: { textScale: 2 },
+  });
+  const { page } = device;
   await captureScreen(device, 'calendar-large-text');
   await openTab(device, 'Home');
   await getRow(page, 'Design review').click();

@@ -92,8 +92,8 @@ export function EventForm({ target, timeZone, initialValues }: EventFormProps): 
           control={control}
           name="color"
           render={({ field }) => (
-            <Field label="Color">
-              <ColorPicker label="Color" value={field.value} onChange={field.onChange} />
+            <Field label="Colour">
+              <ColorPicker label="Colour" value={field.value} onChange={field.onChange} />
             </Field>
           )}
         />

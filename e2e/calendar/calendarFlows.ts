@@ -17,9 +17,13 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Finds an event's row, or an editor's row, by the start of its name. */
 export function getRow(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title}`) });
+}
+
+/** The name of an event's row is its times, its title and its details. */
+export function getEvent(page: Page, title: string): Locator {
+  return page.getByRole('button', { name: title });
 }
 
 /** `monthDay` is text such as "January 12". */

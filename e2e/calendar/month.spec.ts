@@ -3,6 +3,7 @@ import { expect, test } from '../support/test';
 import {
   getButton,
   getDay,
+  getEvent,
   getRow,
   openNewEvent,
   pickValue,
@@ -51,7 +52,7 @@ test('the day list shows the tasks due', async ({ createDevice }) => {
 test('Home counts down to the next event', async ({ createDevice }) => {
   const { page } = await startApp(createDevice, { includeRecords: true });
 
-  await expect(getRow(page, 'Design review')).toHaveAccessibleName(/In 1\d minutes/);
+  await expect(getEvent(page, 'Design review')).toHaveAccessibleName(/In 1\d minutes/);
 });
 
 test('an all-day event made in Tokyo is on the same day in Los Angeles', async ({

@@ -4,6 +4,7 @@ import {
   closeSheet,
   getButton,
   getDay,
+  getEvent,
   getRow,
   openNewEvent,
   pickValue,
@@ -44,6 +45,22 @@ test('a weekly repeat occurs on the chosen days', async ({ createDevice }) => {
   await expectEventDays(page, ['12', '15', '26', '29']);
 });
 
+test('a daily repeat stops on its last date', async ({ createDevice }) => {
+  const { page } = await startCalendar(createDevice);
+  await openNewEvent(page, 'Course');
+  await chooseRepeat(page, 'Daily');
+  await page.getByRole('tab', { name: 'On a date' }).click();
+  await getRow(page, 'Last date').click();
+  await page.getByLabel('Date picker').fill('2027-01-14');
+  await getButton(page, 'Done').last().click();
+  await expect(getButton(page, 'Done')).toHaveCount(1);
+  await closeSheet(page);
+
+  await saveEvent(page);
+
+  await expectEventDays(page, ['12', '13', '14']);
+});
+
 test('a monthly repeat moved to the 31st lands on the last day of February', async ({
   createDevice,
 }) => {
@@ -67,7 +84,7 @@ for (const { scopeLabel, expectedDays } of [
   test(`a move applies to "${scopeLabel}"`, async ({ createDevice }) => {
     const { page } = await startCalendar(createDevice);
     await addWeeklyEvent(page);
-    await getRow(page, 'Yoga').click();
+    await getEvent(page, 'Yoga').click();
     await pickValue(page, 'Start date', '2027-01-21');
 
     await saveEvent(page, scopeLabel);
@@ -79,7 +96,7 @@ for (const { scopeLabel, expectedDays } of [
 test('deleting the following events can be undone', async ({ createDevice }) => {
   const { page } = await startCalendar(createDevice);
   await addWeeklyEvent(page);
-  await getRow(page, 'Yoga').click();
+  await getEvent(page, 'Yoga').click();
   await getButton(page, 'Delete event').click();
   await getButton(page, 'This and following events').click();
   await expectEventDays(page, ['12']);
@@ -94,7 +111,7 @@ test('a swipe deletes one occurrence', async ({ createDevice }) => {
   const { page } = device;
   await addWeeklyEvent(page);
 
-  await device.swipe(getRow(page, 'Yoga'), 'left');
+  await device.swipe(getEvent(page, 'Yoga'), 'left');
   await getButton(page, 'Delete').click();
   await getButton(page, 'This event only').click();
 

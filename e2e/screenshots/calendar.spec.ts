@@ -2,6 +2,7 @@ import {
   closeSheet,
   getButton,
   getDay,
+  getEvent,
   getRow,
   openNewEvent,
   pickValue,
@@ -41,7 +42,7 @@ test('Calendar, with records', async ({ createDevice }) => {
   const device = await startCalendar(createDevice, { includeRecords: true, locale: 'en-GB' });
   const { page } = device;
   await captureScreen(device, 'calendar', { allWidths: true });
-  await getRow(page, 'Design review').click();
+  await getEvent(page, 'Design review').click();
   await captureScreen(device, 'event-edit');
   await getButton(page, 'Delete event').click();
   await captureScreen(device, 'event-delete-scope');
@@ -63,6 +64,8 @@ test('Calendar, with long text', async ({ createDevice }) => {
     .fill('The old town hall, second floor, entrance through the garden');
   await pickValue(page, 'End date', '2027-09-25');
   await saveEvent(page);
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+  await getEvent(page, 'Annual').scrollIntoViewIfNeeded();
   await captureScreen(device, 'calendar-long-text', { allWidths: true });
 });
 
@@ -74,7 +77,7 @@ test('Calendar, at twice the text size', async ({ createDevice }) => {
   const { page } = device;
   await captureScreen(device, 'calendar-large-text');
   await openTab(device, 'Home');
-  await getRow(page, 'Design review').click();
+  await getEvent(page, 'Design review').click();
   await captureScreen(device, 'event-large-text');
   await getRow(page, 'Repeat').click();
   await captureScreen(device, 'event-repeat-large-text');

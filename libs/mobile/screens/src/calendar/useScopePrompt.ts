@@ -22,8 +22,11 @@ export function useScopePrompt(): ScopePrompt {
   const choose = useChoice();
   return async (operation, scopes) => {
     if (scopes.length === 1) return scopes[0] ?? null;
-    const isDestructive = operation === 'delete';
-    const choices = scopes.map((value) => ({ value, label: SCOPE_LABELS[value], isDestructive }));
+    const choices = scopes.map((value) => ({
+      value,
+      label: SCOPE_LABELS[value],
+      isDestructive: operation === 'delete' && value === 'all',
+    }));
     return choose({ ...PROMPTS[operation], choices });
   };
 }

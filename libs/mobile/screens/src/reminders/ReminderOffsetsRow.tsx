@@ -86,6 +86,8 @@ export function ReminderOffsetsRow({
         onClose={() => setSheetVisible(false)}
         footer={<Button label="Done" onPress={submitSheet} />}
       >
+        {/* First, so that the keyboard leaves the focused field in view. */}
+        <CustomOffsetFields customOffset={customOffset} onAdd={addOffset} />
         <Text variant="small" color="textMuted">
           Choose as many as you like.
           {isAllDay && ` They count back from ${formatTime(ALL_DAY_REMINDER_TIME)}.`}
@@ -108,7 +110,6 @@ export function ReminderOffsetsRow({
             />
           )}
         </ChipGroup>
-        <CustomOffsetFields customOffset={customOffset} onAdd={addOffset} />
       </Sheet>
     </>
   );

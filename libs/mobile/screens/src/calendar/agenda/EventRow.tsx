@@ -42,9 +42,10 @@ export const EventRow = memo(function EventRow({ occurrence, date }: EventRowPro
     date === state.environment.today ? describeProximity(occurrence, selectNow(state)) : null,
   );
   const { event } = occurrence;
-  const dayTimes = getDayTimes(occurrence, date, timeZone);
-  const [firstLine, secondLine] = formatTimeLines(dayTimes, formatTime);
-  const timeText = [firstLine, secondLine].filter(Boolean).join(dayTimes.startTime ? ' to ' : ' ');
+  const [firstLine, secondLine] = formatTimeLines(
+    getDayTimes(occurrence, date, timeZone),
+    formatTime,
+  );
   const details = [proximity, ...listOccurrenceDetails(occurrence, date)].filter(Boolean);
   const minWidth =
     TIME_COLUMN_WIDTHS[uses24HourClock ? 'clock24' : 'clock12'] *
@@ -78,7 +79,6 @@ export const EventRow = memo(function EventRow({ occurrence, date }: EventRowPro
 
   return (
     <ListRow
-      aria-label={[event.title, timeText, ...details].join(', ')}
       title={event.title}
       subtitle={subtitle}
       leading={leading}

@@ -4,7 +4,7 @@ import {
   type EventFormValues,
   type EventTarget,
 } from '@daykeep/domain/calendar';
-import { Button, ColorPicker, Field, FormBody, Screen } from '@daykeep/ui';
+import { Button, ColorPicker, FormBody, Screen } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
@@ -92,9 +92,7 @@ export function EventForm({ target, timeZone, initialValues }: EventFormProps): 
           control={control}
           name="color"
           render={({ field }) => (
-            <Field label="Colour">
-              <ColorPicker label="Colour" value={field.value} onChange={field.onChange} />
-            </Field>
+            <ColorPicker label="Colour" value={field.value} onChange={field.onChange} />
           )}
         />
         <FormTextField control={control} name="notes" label="Notes" multiline />

@@ -4,7 +4,6 @@ import { useWindowDimensions } from 'react-native';
 
 const HEADER_BUTTON_COUNT = 3;
 const TITLE_CHARACTER_WIDTH = 20;
-const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** Returns the month's name, abbreviated where it would break beside the header's buttons. */
 export function useMonthTitle(month: string): string {
@@ -12,6 +11,6 @@ export function useMonthTitle(month: string): string {
   const { width, fontScale } = useWindowDimensions();
   const name = formatDate(month, 'month');
   const availableWidth = width - 2 * spacing.gutter - HEADER_BUTTON_COUNT * sizes.touchTarget;
-  const nameWidth = name.length * TITLE_CHARACTER_WIDTH * Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  const nameWidth = name.length * TITLE_CHARACTER_WIDTH * fontScale;
   return nameWidth <= availableWidth ? name : formatDate(month, 'monthShort');
 }

@@ -6,9 +6,6 @@ import { TestDateTimePicker } from '../fakes/TestDateTimePicker';
 import { setUpTestDevice } from '../setUpTestDevice';
 import { TEST_PIN } from '../testLogins';
 
-/** Hashing the PIN and loading the records can take seconds on a busy machine. */
-const START_TIMEOUT = { timeout: 20_000 };
-
 interface RenderOptions {
   services?: Partial<FakeServices>;
   signIn?: SignIn;
@@ -23,17 +20,17 @@ export async function renderApp(options: RenderOptions = {}): Promise<FakeServic
   await options.seed?.(database, services);
   render(<App services={services} />);
   await unlockApp();
-  await screen.findByRole('heading', { name: 'Today' }, START_TIMEOUT);
+  await screen.findByRole('heading', { name: 'Today' });
   return services;
 }
 
 /** Waits for the lock screen, enters the test PIN, and waits for the lock screen to go. */
 export async function unlockApp(): Promise<void> {
-  await screen.findByRole('heading', { name: 'Welcome back' }, START_TIMEOUT);
+  await screen.findByRole('heading', { name: 'Welcome back' });
   await enterPin(TEST_PIN);
   await waitFor(() => {
     if (screen.queryByText('Welcome back')) throw new Error('The lock screen is still shown');
-  }, START_TIMEOUT);
+  });
 }
 
 export async function enterPin(pin: string): Promise<void> {

@@ -1,5 +1,8 @@
 require('react-native-gesture-handler/jestSetup');
 
+// Starting the app can take seconds on a busy machine, and `findBy` queries default to one.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

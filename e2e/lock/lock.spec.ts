@@ -1,3 +1,4 @@
+import { openNewEvent, startCalendar } from '../calendar/calendarFlows';
 import {
   choosePin,
   enterAppPassword,
@@ -68,6 +69,30 @@ test('a touch inside a sheet restarts the idle timeout', async ({ createDevice }
   await getButton(device, 'Close').click();
 
   await expect(getHeading(device, 'Today')).toBeVisible();
+});
+
+test('typing restarts the idle timeout', async ({ createDevice }) => {
+  const device = await startCalendar(createDevice);
+  await openNewEvent(device.page, 'Den');
+  await device.advanceClock(3 * MINUTE_MS);
+
+  await device.page.keyboard.type('tist');
+  await device.advanceClock(3 * MINUTE_MS);
+  await getButton(device, 'Save event').click();
+
+  await expect(device.page.getByRole('button', { name: /^Dentist/ })).toBeVisible();
+});
+
+test('a draft survives a timeout', async ({ createDevice }) => {
+  const device = await startCalendar(createDevice);
+  await openNewEvent(device.page, 'Dentist');
+
+  await device.moveToBackground();
+  await device.advanceClock(5 * MINUTE_MS);
+  await device.moveToForeground();
+  await unlockApp(device);
+
+  await expect(device.page.getByRole('textbox', { name: 'Title' })).toHaveValue('Dentist');
 });
 
 test('the app password sets a new PIN during a wait', async ({ createDevice }) => {

@@ -34,9 +34,9 @@ export function EmailCodeForm({
 
   function sendCode(): Promise<void> {
     return mailing.runRequest(async () => {
-      await requestSignInCode(services, { email, serverUrl });
       setCode('');
       submission.clearError();
+      await requestSignInCode(services, { email, serverUrl });
       if (hasSentCode) showSnackbar({ message: 'We sent a new code' });
       setHasSentCode(true);
     });

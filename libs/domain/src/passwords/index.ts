@@ -1,1 +1,6 @@
+export * from './generatePassword';
+export * from './passwordContent';
+export * from './passwordStrength';
 export * from './records';
+export * from './siteAddress';
+export * from './totp';

@@ -1,1 +1,5 @@
+export * from './documentForm';
+export * from './documentTypes';
+export * from './fileNames';
+export * from './fileSizes';
 export * from './records';

@@ -9,11 +9,15 @@ export type Folder = RecordWith<typeof folderSchema>;
 
 export const folderDefinition = defineRecord({ schema: folderSchema, isLoadDeferred: () => true });
 
+export const MAX_DOCUMENT_TITLE_LENGTH = 120;
+
 export const documentSchema = z.looseObject({
   folderId: recordIdSchema.nullable().default(null),
-  title: createTitleSchema(120, 'Give the document a title.'),
+  title: createTitleSchema(MAX_DOCUMENT_TITLE_LENGTH, 'Give the document a title.'),
   kind: z.enum(['file', 'text']),
   mime: z.string().nullable().default(null),
+  /** Lower case, without the dot. The rest of the file's name is not kept. */
+  fileExtension: z.string().nullable().default(null),
   sizeBytes: z.int().min(0),
   locked: z.boolean(),
   expiryDate: localDateSchema.nullable().default(null),

@@ -1,0 +1,3 @@
+export * from './biometricUnlock';
+export * from './replacedKeys';
+export * from './VaultSession';

@@ -1,6 +1,7 @@
 import type { LocalDatabase } from '@daykeep/core/database';
 import type { Device } from '@daykeep/core/device';
 import type { PlatformServices } from '@daykeep/core/platform';
+import type { VaultSession } from '@daykeep/core/vault';
 import type { Store } from '@reduxjs/toolkit';
 import type { Synchronizer } from '../sync';
 import type { AppState } from './createAppStore';
@@ -14,6 +15,7 @@ export interface Runtime {
   /** Resolves when every record is loaded, and rejects if loading fails. */
   recordsLoaded: Promise<void>;
   synchronize: Synchronizer;
+  vaultSession: VaultSession;
   /** Ends all background work and closes the database. */
   stop(): void;
 }

@@ -3,11 +3,13 @@ import type { SagaMiddleware } from 'redux-saga';
 import { createEnvironmentReducer, type EnvironmentState } from '../environment';
 import { recordsReducer, type RecordsState } from '../records';
 import { syncReducer, type SyncSliceState } from '../sync';
+import { uploadsReducer, type UploadsState } from '../vault';
 
 export interface AppState {
   environment: EnvironmentState;
   records: RecordsState;
   sync: SyncSliceState;
+  uploads: UploadsState;
 }
 
 export function createAppStore(
@@ -19,6 +21,7 @@ export function createAppStore(
       environment: createEnvironmentReducer(environment),
       records: recordsReducer,
       sync: syncReducer,
+      uploads: uploadsReducer,
     },
     // The default development checks walk every record on every action.
     middleware: () => new Tuple(sagaMiddleware),

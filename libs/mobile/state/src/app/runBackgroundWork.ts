@@ -6,6 +6,7 @@ import { budgetNotificationSaga } from '../notifications';
 import { reminderSaga } from '../reminders';
 import { purgeSaga } from '../settings/purgeSaga';
 import { syncSaga } from '../sync';
+import { vaultSaga } from '../vault';
 import type { Runtime } from './Runtime';
 
 const RESTART_DELAY_MS = 30_000;
@@ -23,6 +24,7 @@ export function* runBackgroundWork(runtime: Runtime): SagaIterator {
   yield fork(restartOnError, () => warmMonthCaches(runtime.store.getState()));
   yield fork(restartOnError, () => reminderSaga(runtime));
   yield fork(restartOnError, () => budgetNotificationSaga(runtime));
+  yield fork(vaultSaga, runtime);
 }
 
 /** A job that fails, on a full disk for example, runs again later and stops no other job. */

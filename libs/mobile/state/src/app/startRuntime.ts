@@ -2,6 +2,7 @@ import { deleteInactiveDatabase, openLocalDatabase } from '@daykeep/core/databas
 import type { DatabaseInstanceId, Device } from '@daykeep/core/device';
 import type { PlatformServices } from '@daykeep/core/platform';
 import { yieldToEventLoop } from '@daykeep/core/scheduling';
+import { VaultSession } from '@daykeep/core/vault';
 import createSagaMiddleware from 'redux-saga';
 import { readEnvironment } from '../environment';
 import { loadStageReached } from '../records';
@@ -49,6 +50,7 @@ export async function startRuntime(
     store,
     recordsLoaded,
     synchronize: createSynchronizer(services, database, store.dispatch, recordsLoaded),
+    vaultSession: new VaultSession(),
     stop() {
       backgroundTask.cancel();
       disconnectStore();

@@ -1,0 +1,5 @@
+export { SECRET_LIFETIME_MS, secretCopied } from './clipboardSaga';
+export * from './decryptedEntries';
+export * from './passwordEdits';
+export * from './passwordList';
+export * from './usePasswordList';

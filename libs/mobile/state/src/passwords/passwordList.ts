@@ -1,0 +1,59 @@
+import type { SecretKey } from '@daykeep/core/keys';
+import type { CryptoService } from '@daykeep/core/platform';
+import { forEachInSlices, yieldToEventLoop } from '@daykeep/core/scheduling';
+import type { PasswordEntry } from '@daykeep/domain/passwords';
+import { compareText, matchesSearchTerms, splitSearchTerms } from '@daykeep/domain/text';
+import { decryptPasswordEntry, type DecryptedEntry } from './decryptedEntries';
+
+export interface PasswordList {
+  /** Ordered by title. Entries under a replaced vault key are left out. */
+  entries: DecryptedEntry[];
+  weakEntries: DecryptedEntry[];
+  /** Each group holds two or more entries that share a password. */
+  reusedGroups: DecryptedEntry[][];
+}
+
+export async function loadPasswordList(
+  crypto: CryptoService,
+  vaultKey: SecretKey,
+  records: readonly PasswordEntry[],
+): Promise<PasswordList> {
+  const entries: DecryptedEntry[] = [];
+  await forEachInSlices(records, (record) => {
+    const entry = decryptPasswordEntry(crypto, vaultKey, record);
+    if (entry) entries.push(entry);
+  });
+  await yieldToEventLoop();
+  entries.sort((left, right) => compareText(left.searchText, right.searchText));
+  // A conflict copy is the same account as its original, so it is no case of reuse.
+  const checkedEntries = entries.filter(
+    ({ record, content }) => content.password && !record.conflictOfId,
+  );
+  return {
+    entries,
+    weakEntries: checkedEntries.filter(({ strength }) => strength === 'weak'),
+    reusedGroups: groupByPassword(checkedEntries).filter((group) => group.length > 1),
+  };
+}
+
+function groupByPassword(entries: DecryptedEntry[]): DecryptedEntry[][] {
+  const groupsByPassword = new Map<string, DecryptedEntry[]>();
+  for (const entry of entries) {
+    const group = groupsByPassword.get(entry.content.password) ?? [];
+    group.push(entry);
+    groupsByPassword.set(entry.content.password, group);
+  }
+  return [...groupsByPassword.values()];
+}
+
+/** Returns how many other entries have the password of the entry with `entryId`. */
+export function countPasswordReuses({ reusedGroups }: PasswordList, entryId: string): number {
+  const group = reusedGroups.find((entries) => entries.some(({ record }) => record.id === entryId));
+  return group ? group.length - 1 : 0;
+}
+
+export function filterPasswordEntries(entries: DecryptedEntry[], query: string): DecryptedEntry[] {
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) return entries;
+  return entries.filter(({ searchText }) => matchesSearchTerms(searchText, terms));
+}

@@ -18,7 +18,7 @@ const ADD_TARGETS = [
   { label: 'Habit', icon: Repeat, routeName: 'HabitEditor' },
   { label: 'Goal', icon: Target, routeName: 'GoalEditor' },
   { label: 'Document', icon: FolderLock, routeName: 'DocumentEditor' },
-  { label: 'Password', icon: KeyRound, routeName: 'Passwords' },
+  { label: 'Password', icon: KeyRound, routeName: 'PasswordEditor' },
 ] as const;
 
 export function AddMenu(props: { isVisible: boolean; onClose: () => void }): ReactNode {

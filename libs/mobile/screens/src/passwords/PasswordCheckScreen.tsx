@@ -1,0 +1,63 @@
+import type { SecretKey } from '@daykeep/core/keys';
+import { usePasswordList, type DecryptedEntry, type PasswordList } from '@daykeep/state/passwords';
+import {
+  EmptyState,
+  Screen,
+  SectionListBody,
+  SkeletonRows,
+  Text,
+  type ListSection,
+} from '@daykeep/ui';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useMemo, type ReactNode } from 'react';
+import { useBackAction } from '../navigation/hooks';
+import { VaultGate } from '../unlock/VaultGate';
+import { getEntryKey, PasswordRow } from './PasswordRow';
+
+export function PasswordCheckScreen(): ReactNode {
+  return (
+    <VaultGate scope="passwords">{(vaultKey) => <PasswordCheck vaultKey={vaultKey} />}</VaultGate>
+  );
+}
+
+function createSections({
+  weakEntries,
+  reusedGroups,
+}: PasswordList): ListSection<DecryptedEntry>[] {
+  return [
+    { key: 'weak', title: 'Easy to guess', tone: 'danger', items: weakEntries },
+    ...reusedGroups.map((items, index) => ({
+      key: `reused-${index}`,
+      title: `Same password in ${items.length} places`,
+      tone: 'warning' as const,
+      items,
+    })),
+  ];
+}
+
+function PasswordCheck({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
+  const back = useBackAction();
+  const list = usePasswordList(vaultKey);
+  const sections = useMemo(() => (list ? createSections(list) : []), [list]);
+  return (
+    <Screen header={{ title: 'Password check', back }}>
+      <SectionListBody
+        sections={sections}
+        getKey={getEntryKey}
+        renderItem={(entry) => <PasswordRow entry={entry} />}
+        header={
+          <Text variant="small" color="textMuted">
+            Checked on this phone. Nothing is sent anywhere.
+          </Text>
+        }
+        empty={
+          list ? (
+            <EmptyState icon={ShieldCheck} color="success" title="No weak or reused passwords" />
+          ) : (
+            <SkeletonRows />
+          )
+        }
+      />
+    </Screen>
+  );
+}

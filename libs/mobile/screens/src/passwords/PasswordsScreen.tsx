@@ -1,0 +1,130 @@
+import type { SecretKey } from '@daykeep/core/keys';
+import { formatCount } from '@daykeep/domain/text';
+import {
+  filterPasswordEntries,
+  usePasswordList,
+  type DecryptedEntry,
+} from '@daykeep/state/passwords';
+import {
+  ActionSheet,
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  SearchField,
+  SectionListBody,
+  SkeletonRows,
+  type ListSection,
+} from '@daykeep/ui';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Import from 'lucide-react-native/icons/import';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactNode } from 'react';
+import { usePullToRefresh } from '../common/usePullToRefresh';
+import { useLock } from '../lock/LockContext';
+import { useAppNavigation, useBackAction } from '../navigation/hooks';
+import { ReplacedKeyBanner } from '../unlock/ReplacedKeyBanner';
+import { VaultGate } from '../unlock/VaultGate';
+import { PasswordCheckRow } from './PasswordCheckRow';
+import { getEntryKey, PasswordRow } from './PasswordRow';
+
+export function PasswordsScreen(): ReactNode {
+  return (
+    <VaultGate scope="passwords">
+      {(vaultKey) => <PasswordListView vaultKey={vaultKey} />}
+    </VaultGate>
+  );
+}
+
+function createSections(entries: DecryptedEntry[]): ListSection<DecryptedEntry>[] {
+  const favorites = entries.filter(({ content }) => content.isFavorite);
+  const others = entries.filter(({ content }) => !content.isFavorite);
+  const otherNoun = favorites.length > 0 ? 'other password' : 'password';
+  return [
+    { key: 'favorites', title: 'Favourites', items: favorites },
+    { key: 'others', title: formatCount(others.length, otherNoun), items: others },
+  ];
+}
+
+function PasswordListView({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
+  const navigation = useAppNavigation();
+  const back = useBackAction();
+  const { lock } = useLock();
+  const refreshProps = usePullToRefresh();
+  const list = usePasswordList(vaultKey);
+  const [query, setQuery] = useState('');
+  const [isMenuVisible, setMenuVisible] = useState(false);
+  const sections = useMemo(
+    () => createSections(filterPasswordEntries(list?.entries ?? [], query)),
+    [list, query],
+  );
+  const hasEntries = list !== null && list.entries.length > 0;
+  const importAction = {
+    label: 'Import passwords',
+    onPress: () => navigation.navigate('Import', { kind: 'passwords' }),
+  };
+
+  const emptyState = hasEntries ? (
+    <EmptyState
+      icon={SearchX}
+      color="slate"
+      title="No matching passwords"
+      message="Try a title, a username or a site."
+    />
+  ) : (
+    <EmptyState
+      icon={KeyRound}
+      color="secure"
+      title="No passwords yet"
+      message="Add one, or bring them over from your browser or password manager."
+      action={importAction}
+    />
+  );
+  return (
+    <Screen
+      header={{
+        title: 'Passwords',
+        back,
+        actions: (
+          <IconButton icon={Ellipsis} label="More options" onPress={() => setMenuVisible(true)} />
+        ),
+      }}
+      footer={
+        <Button
+          label="New password"
+          icon={Plus}
+          onPress={() => navigation.navigate('PasswordEditor')}
+        />
+      }
+    >
+      <SectionListBody
+        {...refreshProps}
+        sections={sections}
+        getKey={getEntryKey}
+        renderItem={(entry) => <PasswordRow entry={entry} />}
+        header={
+          <>
+            {hasEntries && (
+              <SearchField label="Search passwords" value={query} onChangeText={setQuery} />
+            )}
+            <ReplacedKeyBanner type="passwordEntry" />
+            {hasEntries && query === '' && <PasswordCheckRow list={list} />}
+          </>
+        }
+        empty={list ? emptyState : <SkeletonRows />}
+      />
+      <ActionSheet
+        title="Passwords"
+        isVisible={isMenuVisible}
+        onClose={() => setMenuVisible(false)}
+        actions={[
+          { ...importAction, icon: Import },
+          { label: 'Lock Daykeep', icon: Lock, onPress: lock },
+        ]}
+      />
+    </Screen>
+  );
+}

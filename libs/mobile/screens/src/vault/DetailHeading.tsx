@@ -1,0 +1,27 @@
+import { Inline, Stack, Text } from '@daykeep/ui';
+import type { ReactNode } from 'react';
+
+interface DetailHeadingProps {
+  icon: ReactNode;
+  title: string;
+  subtitle: string | null;
+}
+
+/** The heading of a document or a password entry. */
+export function DetailHeading({ icon, title, subtitle }: DetailHeadingProps): ReactNode {
+  return (
+    <Inline gap="md">
+      {icon}
+      <Stack gap="none" flex={1}>
+        <Text role="heading" variant={title.length > 40 ? 'title' : 'titleLarge'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+    </Inline>
+  );
+}

@@ -1,3 +1,4 @@
 export * from './compareText';
 export * from './formatCount';
 export * from './searchText';
+export * from './TextRange';

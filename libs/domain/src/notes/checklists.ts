@@ -1,0 +1,21 @@
+import { getLineRange, replaceRange } from '../text';
+
+const CHECKBOX_PREFIX = /^((?:[ \t>]*(?:[-*+]|\d+[.)]))+[ \t]+\[)[ xX]\]/;
+
+/** Sets the checkbox that is `lineIndex` lines after `blockOffset`, if that line has one. */
+export function setChecklistItem(
+  markdown: string,
+  { blockOffset, lineIndex }: { blockOffset: number; lineIndex: number },
+  isChecked: boolean,
+): string {
+  let lineStart = blockOffset;
+  for (let count = 0; count < lineIndex; count++) {
+    lineStart = markdown.indexOf('\n', lineStart) + 1;
+    if (lineStart === 0) return markdown;
+  }
+  const { end } = getLineRange(markdown, { start: lineStart, end: lineStart });
+  const prefix = CHECKBOX_PREFIX.exec(markdown.slice(lineStart, end))?.[1];
+  if (prefix === undefined) return markdown;
+  const start = lineStart + prefix.length;
+  return replaceRange(markdown, { start, end: start + 1 }, isChecked ? 'x' : ' ');
+}

@@ -1,0 +1,4 @@
+export * from './highlights';
+export * from './SearchIndex';
+export * from './searchableTypes';
+export * from './SortedList';

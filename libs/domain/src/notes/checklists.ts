@@ -2,10 +2,16 @@ import { getLineRange, replaceRange } from '../text';
 
 const CHECKBOX_PREFIX = /^((?:[ \t>]*(?:[-*+]|\d+[.)]))+[ \t]+\[)[ xX]\]/;
 
-/** Sets the checkbox that is `lineIndex` lines after `blockOffset`, if that line has one. */
+/** The line that is `lineIndex` lines after `blockOffset`. */
+export interface ChecklistPosition {
+  blockOffset: number;
+  lineIndex: number;
+}
+
+/** Returns `markdown` unchanged if the line has no checkbox. */
 export function setChecklistItem(
   markdown: string,
-  { blockOffset, lineIndex }: { blockOffset: number; lineIndex: number },
+  { blockOffset, lineIndex }: ChecklistPosition,
   isChecked: boolean,
 ): string {
   let lineStart = blockOffset;

@@ -24,7 +24,11 @@ interface ParsedLine {
   content: string;
 }
 
-export function replaceAndMoveCursor(text: string, range: TextRange, insertion: string): EditorText {
+export function replaceAndMoveCursor(
+  text: string,
+  range: TextRange,
+  insertion: string,
+): EditorText {
   const cursor = range.start + insertion.length;
   return { text: replaceRange(text, range, insertion), selection: { start: cursor, end: cursor } };
 }

@@ -27,3 +27,7 @@ export function toggleTag(tags: readonly string[], tag: string): string[] {
   if (!hasTag(tags, tag)) return [...tags, tag];
   return tags.filter((candidate) => getTagKey(candidate) !== getTagKey(tag));
 }
+
+export function formatTags(tags: readonly string[]): string {
+  return tags.map((tag) => `#${tag}`).join('  ');
+}

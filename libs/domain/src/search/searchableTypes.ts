@@ -1,3 +1,4 @@
+import { formatTags } from '../notes/tags';
 import type { RecordMetadata, RecordOf } from '../records';
 import type { SearchableFields } from './SearchIndex';
 
@@ -44,7 +45,7 @@ export const SEARCHABLE_FIELDS: { [Type in IndexedType]: SearchableFields<Record
   },
   note: {
     ...TITLE_FIELDS,
-    getBody: ({ body, tags }) => joinLines([body, tags.map((tag) => `#${tag}`).join(' ')]),
+    getBody: ({ body, tags }) => joinLines([body, formatTags(tags)]),
   },
   goal: TITLE_FIELDS,
   habit: TITLE_FIELDS,

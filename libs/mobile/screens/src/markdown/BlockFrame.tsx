@@ -5,13 +5,7 @@ import { ScrollView, View } from 'react-native';
 const MIN_COLUMN_WIDTH = 110;
 
 export type BlockKind =
-  | 'heading'
-  | 'quote'
-  | 'rule'
-  | 'list'
-  | 'tableHead'
-  | 'tableRow'
-  | 'tableCell';
+  'heading' | 'quote' | 'rule' | 'list' | 'tableHead' | 'tableRow' | 'tableCell';
 
 export function BlockFrame(props: { kind: BlockKind; children: ReactNode }): ReactNode {
   return <View style={useStyles()[props.kind]}>{props.children}</View>;

@@ -1,5 +1,7 @@
 export type NotesRouteParams = {
-  Notes: undefined;
+  Notes: { tag?: string } | undefined;
   NoteDetail: { noteId: string };
-  NoteEditor: { noteId?: string; title?: string } | undefined;
+  /** `title` and `tags` fill in a new note. */
+  NoteEditor: { noteId?: string; title?: string; tags?: string[] } | undefined;
+  NoteConflict: { copyId: string };
 };

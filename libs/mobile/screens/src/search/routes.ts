@@ -1,3 +1,6 @@
 import type { RouteTable } from '../navigation/RouteTable';
+import { SearchScreen } from './SearchScreen';
 
-export const searchRoutes: RouteTable = {};
+export const searchRoutes: RouteTable = {
+  Search: { component: SearchScreen, title: 'Search' },
+};

@@ -1,0 +1,115 @@
+import type { Note, NoteGroups } from '@daykeep/domain/notes';
+import { formatCount } from '@daykeep/domain/text';
+import { useAppSelector } from '@daykeep/state/app';
+import { useNoteList } from '@daykeep/state/notes';
+import { selectRecordCount } from '@daykeep/state/records';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  SearchField,
+  SectionListBody,
+  SkeletonRows,
+  type ListSection,
+} from '@daykeep/ui';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactNode } from 'react';
+import { usePullToRefresh } from '../../common/usePullToRefresh';
+import { useAppNavigation, useBackAction } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/RouteTable';
+import { useSearchQuery } from '../../search/useSearchQuery';
+import { NoteRow } from './NoteRow';
+import { TagFilter } from './TagFilter';
+
+const getNoteKey = ({ id }: Note): string => id;
+
+function createSections({ conflicted, pinned, others }: NoteGroups): ListSection<Note>[] {
+  const isOnlySection = conflicted.length + pinned.length === 0;
+  return [
+    { key: 'conflicted', title: 'Edited in two places', tone: 'warning', items: conflicted },
+    { key: 'pinned', title: 'Pinned', items: pinned },
+    {
+      key: 'others',
+      title: isOnlySection ? formatCount(others.length, 'note') : 'Recent',
+      items: others,
+    },
+  ];
+}
+
+export function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode {
+  const navigation = useAppNavigation();
+  const back = useBackAction();
+  const refreshProps = usePullToRefresh();
+  const hasNotes = useAppSelector((state) => selectRecordCount(state, 'note') > 0);
+  const { input, setInput, terms } = useSearchQuery();
+  const [tag, setTag] = useState(route.params?.tag ?? null);
+  const [isSearchActive, setSearchActive] = useState(false);
+  const { groups, tags } = useNoteList({ terms, tag, isSearchActive });
+  const sections = useMemo(() => (groups ? createSections(groups) : []), [groups]);
+
+  function openNewNote(): void {
+    navigation.navigate('NoteEditor', { tags: tag === null ? [] : [tag] });
+  }
+
+  function clearFilters(): void {
+    setInput('');
+    setTag(null);
+  }
+
+  function renderEmptyState(): ReactNode {
+    if (!hasNotes) {
+      return (
+        <EmptyState
+          icon={NotebookPen}
+          color="amber"
+          title="No notes yet"
+          message="Write down ideas, lists and plans, and link them to each other."
+          action={{
+            label: 'Import notes',
+            onPress: () => navigation.navigate('Import', { kind: 'notes' }),
+          }}
+        />
+      );
+    }
+    if (!groups) return <SkeletonRows />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        color="slate"
+        title="No matching notes"
+        message="Try other words or another tag."
+        action={{ label: 'Show all notes', onPress: clearFilters }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={{ title: 'Notes', back }}
+      footer={<Button label="New note" icon={Plus} onPress={openNewNote} />}
+    >
+      <SectionListBody
+        {...refreshProps}
+        sections={sections}
+        getKey={getNoteKey}
+        renderItem={(note) => <NoteRow note={note} terms={terms} />}
+        header={
+          hasNotes && (
+            <>
+              <SearchField
+                label="Search notes"
+                value={input}
+                onChangeText={setInput}
+                onFocus={() => setSearchActive(true)}
+              />
+              <TagFilter tags={tags} selectedTag={tag} onSelect={setTag} />
+            </>
+          )
+        }
+        empty={renderEmptyState()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { SearchableType } from '@daykeep/domain/search';
+import { useSearchResults, type SearchGroup, type SearchResult } from '@daykeep/state/search';
+import {
+  EmptyState,
+  Screen,
+  SearchField,
+  SectionListBody,
+  SkeletonRows,
+  spacing,
+  type ListSection,
+} from '@daykeep/ui';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBackAction } from '../navigation/hooks';
+import { RESULT_KINDS } from './resultKinds';
+import { SearchResultRow } from './SearchResultRow';
+import { useSearchQuery } from './useSearchQuery';
+
+const getResultKey = ({ record }: SearchResult): string => record.id;
+
+export function SearchScreen(): ReactNode {
+  const back = useBackAction();
+  const { input, setInput, query, terms } = useSearchQuery();
+  // "Show all" holds for one query: the next keystroke returns to the short groups.
+  const [expansion, setExpansion] = useState<{ query: string; type: SearchableType } | null>(null);
+  const expandedType = expansion?.query === query ? expansion.type : null;
+  const { groups, isComplete } = useSearchResults(query, expandedType);
+
+  const sections = useMemo(() => {
+    function createSection({ type, results, hasMore }: SearchGroup): ListSection<SearchResult> {
+      const section = { key: type, title: RESULT_KINDS[type].title, items: results };
+      if (expandedType) {
+        const title = `${section.title} · ${results.length.toLocaleString()}`;
+        return {
+          ...section,
+          title,
+          action: { label: 'All results', onPress: () => setExpansion(null) },
+        };
+      }
+      const showAll = { label: 'Show all', onPress: () => setExpansion({ query, type }) };
+      return { ...section, action: hasMore ? showAll : undefined };
+    }
+    return groups.map(createSection);
+  }, [groups, expandedType, query]);
+
+  const hasQuery = terms.length > 0;
+  return (
+    <Screen header={{ title: 'Search', variant: 'compact', back }}>
+      <View style={styles.field}>
+        <SearchField label="Search everything" value={input} onChangeText={setInput} autoFocus />
+      </View>
+      <SectionListBody
+        // A new list starts at the top.
+        key={expandedType}
+        sections={sections}
+        getKey={getResultKey}
+        renderItem={(result) => <SearchResultRow result={result} terms={terms} />}
+        footer={hasQuery && !isComplete && <SkeletonRows />}
+        empty={hasQuery ? isComplete && <NoResults query={query} /> : <SearchIntroduction />}
+      />
+    </Screen>
+  );
+}
+
+function SearchIntroduction(): ReactNode {
+  return (
+    <EmptyState
+      icon={Search}
+      title="Find anything"
+      message="Search tasks, events, notes, transactions, goals, habits and document titles. Passwords and locked content are never searched."
+    />
+  );
+}
+
+function NoResults({ query }: { query: string }): ReactNode {
+  return (
+    <EmptyState
+      icon={SearchX}
+      color="slate"
+      title="No results"
+      message={`Nothing matches “${query}”. Check the spelling or try fewer words.`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

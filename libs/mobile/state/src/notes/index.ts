@@ -1,0 +1,4 @@
+export * from './conflictResolution';
+export * from './noteCatalog';
+export * from './NoteEditSession';
+export * from './useNoteList';

@@ -1,0 +1,4 @@
+export * from './hooks';
+export * from './LiveIndex';
+export * from './RecordSearch';
+export * from './ObservableValue';

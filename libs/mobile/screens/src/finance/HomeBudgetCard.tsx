@@ -9,6 +9,7 @@ import { useAppSelector, useFormatter, useToday } from '@daykeep/state/app';
 import { selectMonthSummary } from '@daykeep/state/finance';
 import { Button, Card, Inline, ProgressBar, Stack, Text } from '@daykeep/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { openTab, useAppNavigation } from '../navigation/hooks';
 
 export function HomeBudgetCard(): ReactNode {
@@ -47,7 +48,7 @@ export function HomeBudgetCard(): ReactNode {
               {formatMoney(remainingCents)}
             </Text>
           </Stack>
-          <Stack gap="none" align="flex-end">
+          <Stack gap="none" align="flex-end" style={styles.allowance}>
             <Text weight="semibold" color={isExceeded ? 'danger' : 'accent'} isTabular>
               {allowance}
             </Text>
@@ -89,3 +90,5 @@ function BudgetInvitation({ month }: { month: string }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ allowance: { flexGrow: 1 } });

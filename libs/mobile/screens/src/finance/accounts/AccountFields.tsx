@@ -22,12 +22,10 @@ export function useAccountForm(account?: Account): AccountForm {
       .string()
       .transform((text) => text.trim() || '0')
       .pipe(createAmountTextSchema(openingBalanceCents, decimalSeparator));
-    return z
-      .object({ name, openingBalanceText })
-      .transform((values) => ({
-        name: values.name,
-        openingBalanceCents: values.openingBalanceText,
-      }));
+    return z.object({ name, openingBalanceText }).transform((values) => ({
+      name: values.name,
+      openingBalanceCents: values.openingBalanceText,
+    }));
   }, [decimalSeparator]);
   return useForm({
     resolver: zodResolver(schema),

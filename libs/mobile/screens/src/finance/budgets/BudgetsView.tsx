@@ -27,6 +27,7 @@ export function BudgetsView({
   const navigation = useAppNavigation();
   const refreshProps = usePullToRefresh();
   const summary = useAppSelector((state) => selectMonthSummary(state, month));
+  const budgets = [...summary.budgets].sort((left, right) => right.spentCents - left.spentCents);
   const otherSpending = summary.spendingByCategory.filter(
     ({ category }) => !findBudget(summary, category?.id),
   );
@@ -56,7 +57,7 @@ export function BudgetsView({
     <SectionListBody<CategoryBudget | CategoryAmount>
       {...refreshProps}
       sections={[
-        { key: 'budgets', title: 'Budgets', action: editAction, items: summary.budgets },
+        { key: 'budgets', title: 'Budgets', action: editAction, items: budgets },
         { key: 'other', title: 'Spent without a budget', items: otherSpending },
       ]}
       getKey={({ category }) => category?.id ?? 'none'}
@@ -65,11 +66,11 @@ export function BudgetsView({
         <>
           {viewSwitcher}
           <MonthCard {...monthProps} hasChart />
-          {summary.budgets.length === 0 && (
+          {budgets.length === 0 && (
             <EmptyRow
               icon={PiggyBank}
               title="No budgets yet"
-              message="Give a category a monthly limit."
+              message="Set a monthly limit."
               action={{
                 label: 'Set a budget',
                 onPress: () => navigation.navigate('BudgetEditor', { month }),

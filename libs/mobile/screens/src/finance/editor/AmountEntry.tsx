@@ -93,7 +93,7 @@ export function AmountKeypad({ form }: { form: TransactionForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, maxHeight: 160 },
+  area: { flexGrow: 1 },
   line: { maxWidth: '100%' },
   inputFrame: { flexShrink: 1, minWidth: 44 },
   copy: { opacity: 0, letterSpacing: 0, paddingHorizontal: 3 },

@@ -28,7 +28,7 @@ export function MonthTransactionsView({
         <EmptyState
           icon={Receipt}
           title={`No transactions in ${formatDate(monthProps.month, 'month')}`}
-          message="Add one below, or bring them in from your bank."
+          message="Add one, or import them from your bank."
           action={importAction}
         />
       }

@@ -31,6 +31,8 @@ test('Tasks, empty and with long text', async ({ createDevice }) => {
   await getAddBar(page).fill('tomorrow #Moving');
   await pressButton(page, 'Add task');
   await captureScreen(device, 'tasks-long-text');
+  await getTaskRow(page, 'Ask the building').click();
+  await captureScreen(device, 'task-editor-long-text');
 });
 
 test('Tasks, with records', async ({ createDevice }) => {
@@ -64,17 +66,17 @@ test('a project', async ({ createDevice }) => {
   await captureScreen(device, 'project-editor');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Project options');
-  await pressButton(page, 'Delete project');
-  await expect(page.getByRole('button', { name: 'Delete project and tasks' })).toBeVisible();
-  await captureScreen(device, 'project-delete');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Project options');
   await pressButton(page, 'Archive project');
   await expect(page.getByText('This project is archived')).toBeVisible();
   await captureScreen(device, 'project-archived');
   await pressButton(page, 'Back to Tasks');
   await openProject(page, 'Archived');
   await captureScreen(device, 'projects-archived');
+  await page.getByRole('button', { name: /^Work/ }).click();
+  await pressButton(page, 'Project options');
+  await pressButton(page, 'Delete project');
+  await expect(page.getByRole('button', { name: 'Delete project and tasks' })).toBeVisible();
+  await captureScreen(device, 'project-delete');
 });
 
 test('Tasks at twice the text size', async ({ createDevice }) => {

@@ -1,4 +1,5 @@
 export * from './dueDate';
+export * from './findPartitionIndex';
 export * from './projectProgress';
 export * from './records';
 export * from './suggestProjectColor';

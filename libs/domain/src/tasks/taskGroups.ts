@@ -1,21 +1,24 @@
 import { toLocalDate } from '../dates';
-import { getDueDate } from './dueDate';
+import { getDueDate, isOverdue } from './dueDate';
+import { findPartitionIndex } from './findPartitionIndex';
 import type { Task } from './records';
 
 export type DueGroup = 'overdue' | 'today' | 'upcoming' | 'noDate';
 
-/** Keeps the order of `tasks` within each group. */
+/** `tasks` must be in the order of `compareOpenTasks`. */
 export function groupTasksByDue(tasks: readonly Task[], today: string): Record<DueGroup, Task[]> {
-  const groups: Record<DueGroup, Task[]> = { overdue: [], today: [], upcoming: [], noDate: [] };
-  for (const task of tasks) groups[getDueGroup(task.dueAt, today)].push(task);
-  return groups;
-}
-
-function getDueGroup(dueAt: string | null, today: string): DueGroup {
-  if (!dueAt) return 'noDate';
-  const date = getDueDate(dueAt);
-  if (date === today) return 'today';
-  return date < today ? 'overdue' : 'upcoming';
+  const todayIndex = findPartitionIndex(tasks, ({ dueAt }) => !dueAt || !isOverdue(dueAt, today));
+  const upcomingIndex = findPartitionIndex(
+    tasks,
+    ({ dueAt }) => !dueAt || getDueDate(dueAt) > today,
+  );
+  const noDateIndex = findPartitionIndex(tasks, ({ dueAt }) => !dueAt);
+  return {
+    overdue: tasks.slice(0, todayIndex),
+    today: tasks.slice(todayIndex, upcomingIndex),
+    upcoming: tasks.slice(upcomingIndex, noDateIndex),
+    noDate: tasks.slice(noDateIndex),
+  };
 }
 
 /** Groups done tasks by the local date of completion, and keeps their order. */

@@ -1,26 +1,45 @@
-/** Past this many new items, one full sort is cheaper than inserting each. */
-const MAX_INSERTION_COUNT = 50;
+import { findPartitionIndex } from '@daykeep/domain/tasks';
+
+/** Past this many changes, one full sort is cheaper than applying each. */
+const MAX_CHANGE_COUNT = 50;
 
 /**
- * Returns a sort function that starts from its previous result, so that sorting a long list after
- * one edit takes linear time. Items are matched by identity and must be immutable.
+ * Returns a sort function that starts from its previous result. It is fast when the input changes
+ * as a partition does: edited items leave their position and are appended. Items are matched by
+ * identity and must be immutable.
  */
 export function createIncrementalSort<Item>(
   compare: (left: Item, right: Item) => number,
 ): (items: readonly Item[]) => readonly Item[] {
+  let previousItems: readonly Item[] = [];
   let sortedItems: Item[] = [];
   return (items) => {
-    const addedItems = new Set(items);
-    const retainedItems = sortedItems.filter((item) => addedItems.delete(item));
-    if (addedItems.size > MAX_INSERTION_COUNT) {
-      sortedItems = [...items].sort(compare);
+    const { removedItems, addedItems } = diffItems(previousItems, items);
+    previousItems = items;
+    if (removedItems.length + addedItems.length > MAX_CHANGE_COUNT) {
+      sortedItems = items.slice().sort(compare);
       return sortedItems;
     }
+    sortedItems = sortedItems.slice();
+    for (const removedItem of removedItems) sortedItems.splice(sortedItems.indexOf(removedItem), 1);
     for (const addedItem of addedItems) {
-      const index = retainedItems.findIndex((item) => compare(addedItem, item) < 0);
-      retainedItems.splice(index < 0 ? retainedItems.length : index, 0, addedItem);
+      const index = findPartitionIndex(sortedItems, (item) => compare(addedItem, item) < 0);
+      sortedItems.splice(index, 0, addedItem);
     }
-    sortedItems = retainedItems;
     return sortedItems;
   };
+}
+
+/** An item that changed position counts as removed and added. */
+function diffItems<Item>(
+  previousItems: readonly Item[],
+  items: readonly Item[],
+): { removedItems: Item[]; addedItems: Item[] } {
+  const removedItems: Item[] = [];
+  let retainedCount = 0;
+  for (const item of previousItems) {
+    if (item === items[retainedCount]) retainedCount++;
+    else removedItems.push(item);
+  }
+  return { removedItems, addedItems: items.slice(retainedCount) };
 }

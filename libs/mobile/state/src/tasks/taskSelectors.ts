@@ -4,6 +4,7 @@ import {
   compareOpenTasks,
   getDueDate,
   groupTasks,
+  groupTasksByDue,
   OPEN_TASK_PARTITION,
   type Task,
 } from '@daykeep/domain/tasks';
@@ -80,8 +81,8 @@ export function selectTasksDueOn(state: State, date: string): readonly Task[] {
 export const selectTasksDueByToday = createSelector(
   [selectOpenTasks, selectToday],
   (tasks, today): readonly Task[] => {
-    const endIndex = tasks.findIndex(({ dueAt }) => !dueAt || getDueDate(dueAt) > today);
-    return tasks.slice(0, endIndex < 0 ? tasks.length : endIndex);
+    const groups = groupTasksByDue(tasks, today);
+    return groups.overdue.concat(groups.today);
   },
 );
 

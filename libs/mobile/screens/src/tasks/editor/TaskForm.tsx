@@ -7,11 +7,12 @@ import {
 } from '@daykeep/domain/tasks';
 import { useRecordRepository } from '@daykeep/state/app';
 import { createTask, saveTask } from '@daykeep/state/tasks';
-import { Button, FormBody, IconButton, Screen } from '@daykeep/ui';
+import { Button, FormBody, IconButton, Screen, sizes } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../common/FormTextField';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useDiscardGuard } from '../../common/useDiscardGuard';
@@ -81,20 +82,27 @@ export function TaskForm({ loadedTask, initialDraft }: TaskFormProps): ReactNode
           placeholder="What needs doing?"
           autoFocus={!loadedTask}
           returnKeyType="done"
+          multiline
+          submitBehavior="blurAndSubmit"
+          style={styles.growingInput}
         />
-        <FormProvider {...form}>
-          <ChecklistField />
-          <ScheduleFields loadedTask={loadedTask} />
-          <ClassificationFields />
-        </FormProvider>
         <FormTextField
           control={form.control}
           name="notes"
           label="Notes"
           placeholder="Details, links, anything else"
           multiline
+          style={styles.growingInput}
         />
+        <FormProvider {...form}>
+          <ChecklistField />
+          <ScheduleFields loadedTask={loadedTask} />
+          <ClassificationFields />
+        </FormProvider>
       </FormBody>
     </Screen>
   );
 }
+
+// One line tall until the text needs more.
+const styles = StyleSheet.create({ growingInput: { minHeight: sizes.field } });

@@ -48,6 +48,7 @@ function ProjectCard({ project }: { project: Project }): ReactNode {
     <SummaryCard
       title={project.name}
       subtitle={formatProgress(progress)}
+      value={`${progress.percentage}%`}
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     >
       <ProgressRing
@@ -56,9 +57,6 @@ function ProjectCard({ project }: { project: Project }): ReactNode {
         color={project.color}
         size={GRAPHIC_SIZE}
       />
-      <Text variant="caption" weight="semibold" color="textMuted" isTabular>
-        {`${progress.percentage}%`}
-      </Text>
     </SummaryCard>
   );
 }
@@ -66,15 +64,16 @@ function ProjectCard({ project }: { project: Project }): ReactNode {
 interface SummaryCardProps {
   title: string;
   subtitle: string;
+  value?: string;
   onPress: () => void;
-  /** Drawn in a row above the title. */
+  /** The graphic above the title. */
   children: ReactNode;
 }
 
-function SummaryCard({ title, subtitle, onPress, children }: SummaryCardProps): ReactNode {
+function SummaryCard({ title, subtitle, value, onPress, children }: SummaryCardProps): ReactNode {
+  const label = [title, subtitle, value].filter(Boolean).join(', ');
   return (
-    <Card aria-label={`${title}, ${subtitle}`} onPress={onPress} style={styles.card}>
-      <Inline justify="space-between">{children}</Inline>
+    <Card aria-label={label} onPress={onPress} style={styles.card}>
       <Stack gap="none">
         <Text variant="small" weight="semibold" numberOfLines={1}>
           {title}
@@ -83,6 +82,12 @@ function SummaryCard({ title, subtitle, onPress, children }: SummaryCardProps): 
           {subtitle}
         </Text>
       </Stack>
+      <Inline justify="space-between">
+        {children}
+        <Text variant="caption" weight="semibold" color="textMuted" isTabular>
+          {value}
+        </Text>
+      </Inline>
     </Card>
   );
 }
@@ -91,5 +96,12 @@ const styles = StyleSheet.create({
   // The cards scroll through the screen's gutter to its edge.
   scroll: { marginHorizontal: -spacing.gutter },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  card: { minWidth: 132, maxWidth: 220, gap: 6, padding: spacing.md },
+  // Reversed, so that screen readers reach the title before the graphic.
+  card: {
+    flexDirection: 'column-reverse',
+    minWidth: 132,
+    maxWidth: 220,
+    gap: 6,
+    padding: spacing.md,
+  },
 });

@@ -1,6 +1,6 @@
 import { projectSchema, suggestProjectColor, type Project } from '@daykeep/domain/tasks';
 import { useRecordRepository, useRecords } from '@daykeep/state/app';
-import { Button, ColorPicker, Field, FormBody, Screen } from '@daykeep/ui';
+import { Button, ColorPicker, FormBody, Screen } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -69,9 +69,7 @@ function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }):
           control={control}
           name="color"
           render={({ field }) => (
-            <Field label="Colour">
-              <ColorPicker label="Colour" value={field.value} onChange={field.onChange} />
-            </Field>
+            <ColorPicker label="Colour" value={field.value} onChange={field.onChange} />
           )}
         />
       </FormBody>

@@ -57,7 +57,7 @@ export function QuickAddBar({ defaults, onAdded }: QuickAddBarProps): ReactNode 
         label="Add a task"
         isLabelHidden
         placeholder="Add a task"
-        icon={Plus}
+        icon={text ? undefined : Plus}
         value={text}
         error={error}
         returnKeyType="done"

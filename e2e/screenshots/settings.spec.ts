@@ -1,6 +1,7 @@
 import { TEST_APP_PASSWORD } from '../../dev/testLogins';
 import {
-  getButton,
+  deleteOneRecordOfEachType,
+  getButtonByPrefix,
   getVisibleText,
   NEW_APP_PASSWORD,
   openSetting,
@@ -10,30 +11,12 @@ import {
   submitPassword,
 } from '../settings/flows';
 import type { Device } from '../support/Device';
-import { openFromMore, openTab, startApp, synchronizeDevices, unlockApp } from '../support/flows';
+import { openFromMore, openTab, startApp, synchronizeDevices } from '../support/flows';
 import { expect, test } from '../support/test';
 import { captureScreen } from './captureScreen';
 
 const goBack = (device: Device): Promise<void> =>
-  getButton(device, '(Back|Settings|Cancel|Close)').last().click();
-
-/** Marks the first stored record of each type as deleted, each a day before the last. */
-async function deleteOneRecordOfEachType(device: Device): Promise<void> {
-  await device.page.evaluate(async () => {
-    const { keyValueStore, secureStore, clock } = window.daykeep.services;
-    const storage = keyValueStore.open('database-a', (await secureStore.get('storeKey')) ?? '');
-    const types = new Set(['profile']);
-    for (const key of storage.getAllKeys().filter((key) => key.startsWith('record/'))) {
-      const entry = JSON.parse(storage.getString(key) ?? '');
-      if (types.has(entry.type)) continue;
-      entry.record.deletedAt = new Date(clock.now() - types.size * 86_400_000).toISOString();
-      types.add(entry.type);
-      storage.set(key, JSON.stringify(entry));
-    }
-  });
-  await device.reload();
-  await unlockApp(device);
-}
+  getButtonByPrefix(device, '(Back|Settings|Cancel|Close)').last().click();
 
 test('Settings, offline only', async ({ createDevice }) => {
   const device = await startApp(createDevice);
@@ -48,7 +31,7 @@ test('Settings, offline only', async ({ createDevice }) => {
     Privacy: 'privacy',
     About: 'about',
   })) {
-    await getButton(device, rowName).click();
+    await getButtonByPrefix(device, rowName).click();
     await captureScreen(device, `settings-${screenName}`);
     await goBack(device);
   }
@@ -65,7 +48,7 @@ test('Settings with large text', async ({ createDevice, mailbox }) => {
   const device = await startApp(createDevice, { mailbox, settings: { textScale: 2 } });
   await openFromMore(device, 'Settings');
   await captureScreen(device, 'settings-large-text');
-  await getButton(device, 'Appearance').scrollIntoViewIfNeeded();
+  await getButtonByPrefix(device, 'Appearance').scrollIntoViewIfNeeded();
   await captureScreen(device, 'settings-large-text-preferences');
 });
 
@@ -74,20 +57,20 @@ test('Settings and sync problems, signed in', async ({ createDevice, mailbox }) 
   await synchronizeDevices(device);
   await openTab(device, 'More');
   await captureScreen(device, 'sync-synced');
-  await getButton(device, 'Settings').click();
+  await getButtonByPrefix(device, 'Settings').click();
   await captureScreen(device, 'settings-signed-in');
-  await getButton(device, 'Delete all data').click();
+  await getButtonByPrefix(device, 'Delete all data').click();
   await captureScreen(device, 'settings-delete-all');
   await goBack(device);
-  await getButton(device, 'Sign out').click();
+  await getButtonByPrefix(device, 'Sign out').click();
   await expect(getVisibleText(device, 'Everything is synced')).toBeVisible();
   await captureScreen(device, 'settings-sign-out');
   await goBack(device);
   await refuseSync(device, 410, 'account_deleted');
-  await getButton(device, 'Sync now').click();
+  await getButtonByPrefix(device, 'Sync now').click();
   await openTab(device, 'Home');
   await captureScreen(device, 'sync-account-deleted');
-  await getButton(device, 'Erase or keep').click();
+  await getButtonByPrefix(device, 'Erase or keep').click();
   await captureScreen(device, 'sync-erase-or-keep');
 });
 

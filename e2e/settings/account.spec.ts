@@ -9,7 +9,7 @@ import {
   enterCode,
   expectErased,
   expectPasswordAccepted,
-  getButton,
+  getButtonByPrefix,
   getVisibleText,
   NEW_APP_PASSWORD,
   openSetting,
@@ -27,14 +27,14 @@ test('an offline-only phone brings its data to a new account', async ({
   await openFromMore(device, 'Settings');
   await chooseCurrency(device, 'JPY');
 
-  await getButton(device, 'Sign in to sync').click();
+  await getButtonByPrefix(device, 'Sign in to sync').click();
   await signIn(device, mailbox);
   await expect(getVisibleText(device, 'Signed in as')).toBeVisible();
   const otherDevice = await startApp(createDevice, { mailbox });
   await synchronizeDevices(device, otherDevice);
 
   await openFromMore(otherDevice, 'Settings');
-  await expect(getButton(otherDevice, 'Currency')).toContainText('JPY');
+  await expect(getButtonByPrefix(otherDevice, 'Currency')).toContainText('JPY');
 });
 
 test('joining an account with other keys takes both passwords', async ({
@@ -55,7 +55,7 @@ test('joining an account with other keys takes both passwords', async ({
   await expect(getVisibleText(device, 'Signed in as')).toBeVisible();
 
   await openFromMore(device, 'Settings');
-  await expect(getButton(device, 'Currency')).toContainText('JPY');
+  await expect(getButtonByPrefix(device, 'Currency')).toContainText('JPY');
   await expectPasswordAccepted(device, TEST_APP_PASSWORD);
 });
 
@@ -75,11 +75,11 @@ test('a changed app password reaches the other phone', async ({ createDevice, ma
 test('a signed-in reset takes an email code', async ({ createDevice, mailbox }) => {
   const device = await startApp(createDevice, { mailbox });
   await openSetting(device, 'Forgot app password');
-  await getButton(device, 'Set a new password').click();
+  await getButtonByPrefix(device, 'Set a new password').click();
   await submitNewPassword(device);
 
   await enterCode(device, mailbox);
-  await getButton(device, 'Reset app password').click();
+  await getButtonByPrefix(device, 'Reset app password').click();
 
   await expectPasswordAccepted(device, NEW_APP_PASSWORD);
 });
@@ -103,7 +103,7 @@ test('signing out offline counts the changes that would be lost', async ({
   await openFromMore(device, 'Settings');
   await chooseCurrency(device, 'JPY');
 
-  await getButton(device, 'Sign out').click();
+  await getButtonByPrefix(device, 'Sign out').click();
 
   await expect(getVisibleText(device, 'You’ll lose 1 change')).toBeVisible();
 });
@@ -114,8 +114,8 @@ test('another phone can erase its copy of a deleted account', async ({ createDev
 
   await device.moveToBackground();
   await device.moveToForeground();
-  await getButton(device, 'Erase or keep').click();
-  await getButton(device, 'Erase this phone').click();
+  await getButtonByPrefix(device, 'Erase or keep').click();
+  await getButtonByPrefix(device, 'Erase this phone').click();
 
   await expectErased(device);
 });
@@ -126,17 +126,17 @@ test('a kept copy of a deleted account uploads to a new one', async ({ createDev
   await chooseCurrency(device, 'JPY');
   await synchronizeDevices(device);
   await deleteAccount(await startApp(createDevice, { mailbox }), mailbox);
-  await getButton(device, 'Sync now').click();
-  await getButton(device, 'Erase or keep').click();
-  await getButton(device, 'Keep my copy').click();
+  await getButtonByPrefix(device, 'Sync now').click();
+  await getButtonByPrefix(device, 'Erase or keep').click();
+  await getButtonByPrefix(device, 'Keep my copy').click();
 
   const newMailbox = new Mailbox();
-  await getButton(device, 'Sign in to sync').click();
+  await getButtonByPrefix(device, 'Sign in to sync').click();
   await signIn(device, newMailbox);
   await expect(getVisibleText(device, 'Signed in as')).toBeVisible();
   const otherDevice = await startApp(createDevice, { mailbox: newMailbox });
   await synchronizeDevices(device, otherDevice);
 
   await openFromMore(otherDevice, 'Settings');
-  await expect(getButton(otherDevice, 'Currency')).toContainText('JPY');
+  await expect(getButtonByPrefix(otherDevice, 'Currency')).toContainText('JPY');
 });

@@ -2,13 +2,13 @@ import { expect, type Locator } from '@playwright/test';
 import { TEST_APP_PASSWORD } from '../../dev/testLogins';
 import { choosePin, createAppPassword, finishSetup } from '../entry/entryFlows';
 import type { Device } from '../support/Device';
-import { openFromMore, openTab } from '../support/flows';
+import { openFromMore, openTab, unlockApp } from '../support/flows';
 import type { Mailbox } from '../support/Mailbox';
 
 export const NEW_APP_PASSWORD = 'purple lantern river stone';
 
 /** Matches the start of the name, which for a row continues with its subtitle or value. */
-export function getButton({ page }: Device, name: string): Locator {
+export function getButtonByPrefix({ page }: Device, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name}`) });
 }
 
@@ -18,21 +18,21 @@ export function getVisibleText({ page }: Device, text: string | RegExp): Locator
 
 export async function openSetting(device: Device, name: string): Promise<void> {
   await openFromMore(device, 'Settings');
-  await getButton(device, name).click();
+  await getButtonByPrefix(device, name).click();
 }
 
 /** Pressing the active tab returns to its first screen. */
 export async function returnToMore(device: Device): Promise<void> {
   await openTab(device, 'More');
-  await expect(getButton(device, 'Lock now')).toBeVisible();
+  await expect(getButtonByPrefix(device, 'Lock now')).toBeVisible();
 }
 
 /** Settings must be open. */
 export async function chooseCurrency(device: Device, currencyCode: string): Promise<void> {
-  await getButton(device, 'Currency').click();
+  await getButtonByPrefix(device, 'Currency').click();
   await device.page.getByLabel('Search currencies', { exact: true }).fill(currencyCode);
   await device.page.getByRole('radio', { name: new RegExp(currencyCode) }).click();
-  await expect(getButton(device, 'Currency')).toContainText(currencyCode);
+  await expect(getButtonByPrefix(device, 'Currency')).toContainText(currencyCode);
 }
 
 export async function enterCode({ page }: Device, mailbox: Mailbox): Promise<void> {
@@ -62,7 +62,7 @@ export async function changePassword(device: Device): Promise<void> {
 }
 
 export async function expectPasswordAccepted(device: Device, appPassword: string): Promise<void> {
-  await getButton(device, 'Change app password').click();
+  await getButtonByPrefix(device, 'Change app password').click();
   await submitPassword(device, 'Current app password', appPassword);
   await expect(device.page.getByLabel('New app password', { exact: true })).toBeVisible();
 }
@@ -70,20 +70,20 @@ export async function expectPasswordAccepted(device: Device, appPassword: string
 /** Starts on "Sign in to sync". */
 export async function signIn(device: Device, mailbox: Mailbox): Promise<void> {
   await device.page.getByRole('textbox', { name: 'Email' }).fill(mailbox.address);
-  await getButton(device, 'Send code').click();
+  await getButtonByPrefix(device, 'Send code').click();
   await enterCode(device, mailbox);
 }
 
 export async function deleteAccount(device: Device, mailbox: Mailbox): Promise<void> {
   await openSetting(device, 'Delete all data');
-  await getButton(device, 'Email me a code').click();
+  await getButtonByPrefix(device, 'Email me a code').click();
   await enterCode(device, mailbox);
-  await getButton(device, 'Delete everything').click();
+  await getButtonByPrefix(device, 'Delete everything').click();
   await expectErased(device);
 }
 
 export async function expectErased(device: Device): Promise<void> {
-  await expect(getButton(device, 'Use offline only')).toBeVisible();
+  await expect(getButtonByPrefix(device, 'Use offline only')).toBeVisible();
   const { keyValues, secureItems } = await device.dumpStorage();
   expect([Object.keys(keyValues), Object.keys(secureItems)]).toEqual([['device'], ['storeKey']]);
 }
@@ -101,8 +101,26 @@ export async function refuseSync({ page }: Device, status: number, code: string)
 
 /** Gives the phone random keys under `NEW_APP_PASSWORD`, as a setup of its own does. */
 export async function setUpOfflineOnly(device: Device): Promise<void> {
-  await getButton(device, 'Use offline only').click();
+  await getButtonByPrefix(device, 'Use offline only').click();
   await choosePin(device);
   await createAppPassword(device, NEW_APP_PASSWORD);
   await finishSetup(device);
+}
+
+/** Marks the first stored record of each type as deleted, each a day before the last. */
+export async function deleteOneRecordOfEachType(device: Device): Promise<void> {
+  await device.page.evaluate(async () => {
+    const { keyValueStore, secureStore, clock } = window.daykeep.services;
+    const storage = keyValueStore.open('database-a', (await secureStore.get('storeKey')) ?? '');
+    const types = new Set(['profile']);
+    for (const key of storage.getAllKeys().filter((key) => key.startsWith('record/'))) {
+      const entry = JSON.parse(storage.getString(key) ?? '');
+      if (types.has(entry.type)) continue;
+      entry.record.deletedAt = new Date(clock.now() - types.size * 86_400_000).toISOString();
+      types.add(entry.type);
+      storage.set(key, JSON.stringify(entry));
+    }
+  });
+  await device.reload();
+  await unlockApp(device);
 }

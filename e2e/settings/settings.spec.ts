@@ -4,9 +4,10 @@ import { expect, test } from '../support/test';
 import {
   changePassword,
   chooseCurrency,
+  deleteOneRecordOfEachType,
   expectErased,
   expectPasswordAccepted,
-  getButton,
+  getButtonByPrefix,
   getVisibleText,
   NEW_APP_PASSWORD,
   openSetting,
@@ -18,7 +19,7 @@ test('currency, appearance and timeout survive a restart', async ({ createDevice
   const device = await startApp(createDevice);
   await openSetting(device, 'Appearance');
   await device.page.getByRole('radio', { name: 'Dark' }).click();
-  await getButton(device, 'Lock after').click();
+  await getButtonByPrefix(device, 'Lock after').click();
   await device.page.getByRole('radio', { name: '15 minutes' }).click();
   await chooseCurrency(device, 'JPY');
 
@@ -26,9 +27,9 @@ test('currency, appearance and timeout survive a restart', async ({ createDevice
   await unlockApp(device);
   await openFromMore(device, 'Settings');
 
-  await expect(getButton(device, 'Currency')).toContainText('JPY');
-  await expect(getButton(device, 'Appearance')).toContainText('Dark');
-  await expect(getButton(device, 'Lock after')).toContainText('15 minutes');
+  await expect(getButtonByPrefix(device, 'Currency')).toContainText('JPY');
+  await expect(getButtonByPrefix(device, 'Appearance')).toContainText('Dark');
+  await expect(getButtonByPrefix(device, 'Lock after')).toContainText('15 minutes');
 });
 
 test('a changed PIN unlocks the app', async ({ createDevice }) => {
@@ -37,7 +38,7 @@ test('a changed PIN unlocks the app', async ({ createDevice }) => {
   await enterPin(device, TEST_PIN);
   await expect(getVisibleText(device, 'Choose a new PIN')).toBeVisible();
   await enterPin(device, '86420');
-  await getButton(device, 'Continue').click();
+  await getButtonByPrefix(device, 'Continue').click();
   await enterPin(device, '86420');
   await expect(getVisibleText(device, 'PIN changed')).toBeVisible();
 
@@ -73,7 +74,7 @@ test('a reset says what is lost and then sets the new password', async ({ create
   await openSetting(device, 'Forgot app password');
   await expect(getVisibleText(device, 'locked documents will no longer open')).toBeVisible();
 
-  await getButton(device, 'Set a new password').click();
+  await getButtonByPrefix(device, 'Set a new password').click();
   await submitNewPassword(device);
 
   await expectPasswordAccepted(device, NEW_APP_PASSWORD);
@@ -83,8 +84,22 @@ test('Delete all data erases an offline-only phone', async ({ createDevice }) =>
   const device = await startApp(createDevice, { includeRecords: true });
   await openSetting(device, 'Delete all data');
 
-  await getButton(device, 'Delete all data').click();
-  await getButton(device, 'Delete everything').click();
+  await getButtonByPrefix(device, 'Delete all data').click();
+  await getButtonByPrefix(device, 'Delete everything').click();
 
   await expectErased(device);
+});
+
+test('a deleted password entry is listed without its title and restored', async ({
+  createDevice,
+}) => {
+  const device = await startApp(createDevice, { includeRecords: true });
+  await deleteOneRecordOfEachType(device);
+  await device.page.setViewportSize({ width: 390, height: 1600 });
+  await openSetting(device, 'Recently deleted');
+
+  await getButtonByPrefix(device, 'Restore Saved password').click();
+
+  await expect(getVisibleText(device, 'Password restored')).toBeVisible();
+  await expect(getButtonByPrefix(device, 'Restore Saved password')).toBeHidden();
 });

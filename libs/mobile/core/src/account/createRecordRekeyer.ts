@@ -1,12 +1,15 @@
 import { getRecordDefinition, type AnyRecord, type RecordType } from '@daykeep/domain/records';
-import { decryptVaultText, encryptVaultText, getVaultKeyId, type OwnerKeys } from '../keys';
+import {
+  decryptVaultText,
+  encryptVaultText,
+  getVaultKeyId,
+  VAULT_CIPHERTEXT_FIELDS,
+  type OwnerKeys,
+} from '../keys';
 import type { CryptoService } from '../platform';
 import { createRecordIdDeriver, isDerivedRecordId, type RecordEntry } from '../records';
 
-const VAULT_CIPHER_FIELDS: Partial<Record<RecordType, string>> = {
-  passwordEntry: 'passwordCipher',
-  document: 'textCipher',
-};
+const ciphertextFieldsByType: Partial<Record<RecordType, string>> = VAULT_CIPHERTEXT_FIELDS;
 
 export type TypedRecord = Pick<RecordEntry, 'type' | 'record'>;
 
@@ -64,7 +67,7 @@ export function createRecordRekeyer(
 
   return ({ type, record }) => {
     const targetRecord = convertReferences(record) as AnyRecord;
-    const cipherField = VAULT_CIPHER_FIELDS[type];
+    const cipherField = ciphertextFieldsByType[type];
     if (cipherField) targetRecord[cipherField] = convertVaultCiphertext(record[cipherField]);
     return targetRecord;
   };

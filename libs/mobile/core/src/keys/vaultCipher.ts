@@ -3,6 +3,12 @@ import type { SecretKey } from './keyBundle';
 
 const FORMAT_VERSION = '1';
 
+/** The field that holds vault ciphertext, by record type. */
+export const VAULT_CIPHERTEXT_FIELDS = {
+  passwordEntry: 'passwordCipher',
+  document: 'textCipher',
+} as const;
+
 // Vault ciphertext is `<format version>.<key id>.<base64>`. It is bound to its record by the sync
 // encryption around it, so a conflict copy can hold it unchanged.
 

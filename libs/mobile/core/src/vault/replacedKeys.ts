@@ -1,13 +1,17 @@
 import type { PasswordEntry } from '@daykeep/domain/passwords';
 import type { VaultDocument } from '@daykeep/domain/vault';
 import type { LocalDatabase } from '../database';
-import { decryptVaultText, encryptVaultText, getVaultKeyId, type SecretKey } from '../keys';
-
-const CIPHERTEXT_FIELDS = { passwordEntry: 'passwordCipher', document: 'textCipher' } as const;
+import {
+  decryptVaultText,
+  encryptVaultText,
+  getVaultKeyId,
+  VAULT_CIPHERTEXT_FIELDS,
+  type SecretKey,
+} from '../keys';
 
 /** A record whose vault ciphertext the current vault key cannot decrypt. */
 export interface ReplacedKeyRecord {
-  type: keyof typeof CIPHERTEXT_FIELDS;
+  type: keyof typeof VAULT_CIPHERTEXT_FIELDS;
   id: string;
   vaultKeyId: string;
 }
@@ -34,7 +38,7 @@ export function recoverRecords(
   { replacedKey, currentKey }: { replacedKey: SecretKey; currentKey: SecretKey },
 ): Promise<void> {
   return store.forEachInBatches(candidates, ({ type, id }) => {
-    const fieldName = CIPHERTEXT_FIELDS[type];
+    const fieldName = VAULT_CIPHERTEXT_FIELDS[type];
     const ciphertext = records.get(type, id)?.[fieldName];
     if (typeof ciphertext !== 'string' || getVaultKeyId(ciphertext) !== replacedKey.id) return;
     const plaintext = decryptVaultText(crypto, replacedKey, ciphertext);

@@ -7,7 +7,7 @@ import { useSyncStatus } from './useSyncStatus';
 
 /** Shown only for a problem or during the first sync. */
 export function SyncBanner(): ReactNode {
-  const { condition, problem, pulledRecordCount } = useSyncStatus();
+  const { condition, problem, pulledRecordCount, pendingRecordCount } = useSyncStatus();
   if (problem) {
     const { title, message, action } = problem;
     return (
@@ -15,13 +15,17 @@ export function SyncBanner(): ReactNode {
     );
   }
   if (condition !== 'firstSync') return null;
-  const progressText =
-    pulledRecordCount > 0 ? `${formatCount(pulledRecordCount, 'item')} downloaded so far. ` : '';
   return (
     <Banner
       icon={CloudDownload}
       title="Syncing for the first time"
-      message={`${progressText}You can use Daykeep meanwhile.`}
+      message={`${describeProgress(pulledRecordCount, pendingRecordCount)} You can use Daykeep meanwhile.`}
     />
   );
+}
+
+function describeProgress(pulledCount: number, pendingCount: number): string {
+  if (pulledCount > 0) return `${formatCount(pulledCount, 'item')} downloaded so far.`;
+  if (pendingCount > 0) return `${formatCount(pendingCount, 'item')} left to upload.`;
+  return 'Looking for your data.';
 }

@@ -1,5 +1,6 @@
 import { useSyncOverview, type SyncOverview } from '@daykeep/state/account';
 import { useFormatter, useNow, useRuntime } from '@daykeep/state/app';
+import { syncRequested } from '@daykeep/state/sync';
 import { useSnackbar, type Action } from '@daykeep/ui';
 import { useState } from 'react';
 import { useDeletedAccountChoice } from '../account/useDeletedAccountChoice';
@@ -24,7 +25,7 @@ export function useSyncStatus(): SyncStatusView {
   const overview = useSyncOverview();
   const now = useNow();
   const { formatTimeAgo } = useFormatter();
-  const { synchronize } = useRuntime();
+  const { synchronize, store, database } = useRuntime();
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const offerEraseOrKeep = useDeletedAccountChoice();
@@ -35,8 +36,11 @@ export function useSyncStatus(): SyncStatusView {
     if (isRequested) return;
     setRequested(true);
     const status = await synchronize();
+    // The file uploader retries on this action.
+    const hasPendingFiles = database.blobUploads.list().length > 0;
+    if (hasPendingFiles) store.dispatch(syncRequested());
     setRequested(false);
-    if (status === 'synced') showSnackbar({ message: 'Synced' });
+    if (status === 'synced' && !hasPendingFiles) showSnackbar({ message: 'Synced' });
     else if (status === 'offline')
       showSnackbar({ message: 'You’re offline. Daykeep will sync when you reconnect.' });
   }

@@ -14,8 +14,15 @@ test.each([
   (expected, changes, lastOutcome, pulledRecordCount, isConnected) => {
     const settings = { account, syncEnabled: true, lastSyncAt: 1, ...changes };
 
-    expect(getSyncCondition(settings, { lastOutcome, pulledRecordCount }, isConnected)).toBe(
+    expect(getSyncCondition(settings, { lastOutcome, pulledRecordCount }, isConnected, null)).toBe(
       expected,
     );
   },
 );
+
+test('a refused file is a problem although the records are synced', () => {
+  const settings = { account, syncEnabled: true, lastSyncAt: 1 };
+  const sync = { lastOutcome: 'synced', pulledRecordCount: 0 } as const;
+
+  expect(getSyncCondition(settings, sync, true, 'storageFull')).toBe('storageFull');
+});

@@ -1,5 +1,6 @@
 import type { SyncSettings } from '@daykeep/core/database';
 import type { SyncSliceState } from '../sync';
+import type { UploadsState } from '../vault';
 
 const PROBLEMS = [
   'signInRequired',
@@ -23,11 +24,12 @@ export function getSyncCondition(
   { account, syncEnabled, lastSyncAt }: SyncSettings,
   { lastOutcome, pulledRecordCount }: Pick<SyncSliceState, 'lastOutcome' | 'pulledRecordCount'>,
   isConnected: boolean,
+  uploadFailure: UploadsState['failure'],
 ): SyncCondition {
   if (!account) return 'offlineOnly';
   if (!syncEnabled) return 'turnedOff';
   if (!isConnected) return 'offline';
   // A download in progress shows that the last problem is over.
   const problem = pulledRecordCount === 0 && PROBLEMS.find((status) => status === lastOutcome);
-  return problem || (lastSyncAt === null ? 'firstSync' : 'working');
+  return problem || uploadFailure || (lastSyncAt === null ? 'firstSync' : 'working');
 }

@@ -7,7 +7,6 @@ import { getSyncCondition, type SyncCondition } from './getSyncCondition';
 
 export interface SyncOverview {
   condition: SyncCondition;
-  isSyncing: boolean;
   lastSyncAt: number | null;
   pendingRecordCount: number;
   pendingFileCount: number;
@@ -19,10 +18,10 @@ export function useSyncOverview(): SyncOverview {
   const settings = useStoredValue(syncSettings);
   const sync = useAppSelector(selectSync);
   const isConnected = useAppSelector(selectIsConnected);
+  const uploadFailure = useAppSelector((state) => state.uploads.failure);
   const pendingBlobKeys = useSyncExternalStore(blobUploads.subscribe, blobUploads.list);
   return {
-    condition: getSyncCondition(settings, sync, isConnected),
-    isSyncing: sync.status === 'syncing',
+    condition: getSyncCondition(settings, sync, isConnected, uploadFailure),
     lastSyncAt: settings.lastSyncAt,
     pendingRecordCount: sync.pendingRecordCount,
     pendingFileCount: pendingBlobKeys.length,

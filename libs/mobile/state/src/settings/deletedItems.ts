@@ -31,14 +31,6 @@ const PARENT_FIELDS_BY_TYPE = {
   passwordEntry: [],
 } satisfies Partial<Record<RecordType, string[]>>;
 
-/** The field by which records that are deleted along with a record of this type refer to it. */
-const CHILD_FIELDS_BY_TYPE: Partial<Record<RecordType, string>> = {
-  project: 'projectId',
-  folder: 'folderId',
-  account: 'accountId',
-  document: 'sourceDocumentId',
-};
-
 /** Deletes are not linked in storage, so those this close in time count as one action. */
 const CASCADE_WINDOW_MS = 30_000;
 
@@ -76,13 +68,19 @@ export function getParentName(store: RecordStore, item: DeletedItem): string | u
   return (parent?.name ?? parent?.title) as string | undefined;
 }
 
-function listChildEntries(store: RecordStore, { type, record }: DeletedItem): RecordEntry[] {
-  const fieldName = CHILD_FIELDS_BY_TYPE[type];
-  if (!fieldName) return [];
+/** The id of the project, document or series along with which a record is deleted. */
+function getContainerId({ type, record }: RecordEntry): string | null | undefined {
+  if (type === 'event') return (record as RecordOf<'event'>).occurrence?.seriesId;
+  if (type !== 'task') return null;
+  const { sourceDocumentId, projectId } = record as RecordOf<'task'>;
+  return sourceDocumentId ?? projectId;
+}
+
+function listChildEntries(store: RecordStore, { record }: DeletedItem): RecordEntry[] {
   const deletionTime = Date.parse(record.deletedAt);
   return store
     .listRestorableEntries()
-    .filter((entry) => entry.record[fieldName] === record.id)
+    .filter((entry) => getContainerId(entry) === record.id)
     .filter(
       (entry) => Math.abs(Date.parse(entry.record.updatedAt) - deletionTime) <= CASCADE_WINDOW_MS,
     );

@@ -38,7 +38,7 @@ export function ChoiceRow<Value extends string | number>({
       <ListRow
         title={title}
         leading={<IconTile icon={icon} color={color} />}
-        value={valueText ?? options.find((option) => option.value === value)?.label}
+        subtitle={valueText ?? options.find((option) => option.value === value)?.label}
         hasChevron
         onPress={() => setSheetVisible(true)}
       />

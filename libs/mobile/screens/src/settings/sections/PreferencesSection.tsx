@@ -2,10 +2,11 @@ import type { DeviceSettings } from '@daykeep/core/device';
 import { listCurrencies } from '@daykeep/domain/profile';
 import { useFormatter, useRecordRepository, useRecords } from '@daykeep/state/app';
 import { useDevice, useDeviceSettings } from '@daykeep/state/device';
-import { RowGroup, Section, Text, type SheetOption } from '@daykeep/ui';
+import { RowGroup, Section, spacing, Text, type SheetOption } from '@daykeep/ui';
 import Coins from 'lucide-react-native/icons/coins';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AssistantSettingsRow } from '../../assistant/AssistantSettingsRow';
 import { ChoiceRow } from './ChoiceRow';
 
@@ -55,10 +56,10 @@ function CurrencyRow(): ReactNode {
       color="green"
       options={options}
       value={currencyCode}
-      valueText={currencyCode}
+      valueText={`${options[0]?.label} · ${currencyCode}`}
       searchLabel="Search currencies"
       footer={
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center" style={styles.note}>
           Your amounts keep their numbers. Nothing is converted.
         </Text>
       }
@@ -70,3 +71,5 @@ function CurrencyRow(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingTop: spacing.sm } });

@@ -14,6 +14,7 @@ const untranspiledPackages = [
   '@reduxjs/toolkit',
   '@noble',
   '@notifee',
+  'otpauth',
 ];
 
 const commonConfig = {

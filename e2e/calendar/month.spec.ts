@@ -76,3 +76,11 @@ test('an all-day event made in Tokyo is on the same day in Los Angeles', async (
     await expect(page.getByRole('radio', { name: '1 event' })).toHaveAccessibleName(/March 10/);
   }
 });
+
+test('the header opens the Reminders list', async ({ createDevice }) => {
+  const { page } = await startCalendar(createDevice);
+
+  await getButton(page, 'Reminders').click();
+
+  await expect(page.getByRole('heading', { name: 'Reminders', exact: true })).toBeVisible();
+});

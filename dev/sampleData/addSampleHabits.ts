@@ -2,7 +2,7 @@ import { addLocalDays } from '@daykeep/domain/dates';
 import type { RecordInput } from '@daykeep/domain/records';
 import type { SampleContext } from './SampleContext';
 
-const HISTORY_DAY_COUNT = 90;
+const HISTORY_DAY_COUNT = 160;
 
 interface SampleHabit extends Pick<RecordInput<'habit'>, 'title' | 'icon' | 'color'> {
   reminderTime?: string;

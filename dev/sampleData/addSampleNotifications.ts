@@ -9,7 +9,7 @@ const SAMPLE_NOTIFICATIONS = [
     body: 'Due at the end of the day',
     daysAgo: 2,
     time: '09:00',
-    read: false,
+    read: true,
   },
   {
     sourceType: 'habit',

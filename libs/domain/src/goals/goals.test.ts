@@ -1,6 +1,6 @@
 import { describeInTimeZones } from '../../../../tests/timeZones';
 import { createGoalEntryFormSchema, createGoalFormSchema, type GoalFormValues } from './goalForm';
-import { getGoalPace } from './pace';
+import { getExpectedValue, getGoalPace } from './pace';
 import { getGoalFraction, getGoalPercentage, listHistoryDates, sumGoalEntries } from './progress';
 
 const FORM_VALUES: GoalFormValues = {
@@ -45,6 +45,14 @@ describeInTimeZones('pace', () => {
     [200, '2027-04-10', 'reached'],
   ])('a value of %d on %s is %s', (value, today, expectedStatus) => {
     expect(getGoalPace({ ...input, value }, today).status).toBe(expectedStatus);
+  });
+
+  test.each([
+    ['2027-02-20', 100],
+    ['2027-03-21', 150],
+    ['2027-05-01', 200],
+  ])('the expected value on %s is %d', (date, expectedValue) => {
+    expect(getExpectedValue(input, date)).toBe(expectedValue);
   });
 
   test('the history starts before the first day and ends today', () => {

@@ -11,8 +11,6 @@ export type GoalPace =
       dueDate: string;
       /** Today and the due date both count. */
       remainingDayCount: number;
-      /** The value that even progress would have reached when today began. */
-      expectedValue: number;
     };
 
 interface PaceInput {
@@ -23,18 +21,26 @@ interface PaceInput {
   dueDate: string | null;
 }
 
+/** The value that even progress toward the due date has reached when `date` begins. */
+export function getExpectedValue(
+  { startValue, target, startDate, dueDate }: Omit<PaceInput, 'value'> & { dueDate: string },
+  date: string,
+): number {
+  if (date > dueDate) return target;
+  if (date <= startDate) return startValue;
+  const fraction = countDaysBetween(startDate, date) / (countDaysBetween(startDate, dueDate) + 1);
+  return startValue + (target - startValue) * fraction;
+}
+
 export function getGoalPace(input: PaceInput, today: string): GoalPace {
   const { startValue, value, target, startDate, dueDate } = input;
   if (target > 0 && value >= target) return { status: 'reached' };
   if (!dueDate) return { status: 'noDueDate' };
   if (dueDate < today) return { status: 'overdue', dueDate };
 
-  const elapsedDayCount = Math.max(0, countDaysBetween(startDate, today));
-  const remainingDayCount = countDaysBetween(today, dueDate) + 1;
-  const distance = target - startValue;
-  const expectedValue =
-    startValue + (distance * elapsedDayCount) / (elapsedDayCount + remainingDayCount);
-  const details = { dueDate, remainingDayCount, expectedValue };
-  if (value < expectedValue - distance * PACE_TOLERANCE) return { status: 'behind', ...details };
+  const expectedValue = getExpectedValue({ ...input, dueDate }, today);
+  const details = { dueDate, remainingDayCount: countDaysBetween(today, dueDate) + 1 };
+  if (value < expectedValue - (target - startValue) * PACE_TOLERANCE)
+    return { status: 'behind', ...details };
   return { status: value > startValue ? 'onPace' : 'notStarted', ...details };
 }

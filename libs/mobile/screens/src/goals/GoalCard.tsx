@@ -16,7 +16,7 @@ export const GoalCard = memo(function GoalCard({ goal }: { goal: Goal }): ReactN
   const paceText = formatGoalPace(progress, today, formatter);
   return (
     <Card
-      aria-label={`${goal.title}, ${progress.percentage}%, ${progressText}, ${paceText}`}
+      aria-label={`${progress.percentage}%, ${goal.title}, ${progressText}, ${paceText}`}
       onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
       style={styles.card}
     >

@@ -1,6 +1,5 @@
 import { useFormatter } from '@daykeep/state/app';
-import { createStyles, Icon, Text, Touchable, useTheme, type ColorName } from '@daykeep/ui';
-import Check from 'lucide-react-native/icons/check';
+import { applyOpacity, createStyles, Text, Touchable, useTheme, type ColorName } from '@daykeep/ui';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -28,6 +27,8 @@ export const HabitDayCell = memo(function HabitDayCell({
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const isFuture = date > today;
+  // A tint, because small text on a solid palette colour can miss a contrast of 4.5.
+  const checkedStyle = { backgroundColor: applyOpacity(colors[color], 0.25), borderColor: colors[color], borderWidth: 2 };
   return (
     <Touchable
       role="checkbox"
@@ -42,16 +43,12 @@ export const HabitDayCell = memo(function HabitDayCell({
           style={[
             styles.face,
             isDue && !isFuture && styles.due,
-            isChecked && { backgroundColor: colors[color] },
+            isChecked && checkedStyle,
           ]}
         >
-          {isChecked ? (
-            <Icon icon={Check} color="onPrimary" size={18} strokeWidth={3} />
-          ) : (
-            <Text variant="small" maxFontSizeMultiplier={1.3} isTabular>
-              {Number(date.slice(8))}
-            </Text>
-          )}
+<Text variant="small" weight={isChecked ? 'bold' : 'regular'} maxFontSizeMultiplier={1.3} isTabular>
+{Number(date.slice(8))}
+</Text>
         </View>
       </View>
     </Touchable>

@@ -1,5 +1,5 @@
 import type { habitSchema } from '@daykeep/domain/habits';
-import { Chip, ChipGroup, Field, SegmentedControl } from '@daykeep/ui';
+import { createStyles, Field, Inline, SegmentedControl, Text, Touchable } from '@daykeep/ui';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
@@ -16,6 +16,7 @@ interface HabitScheduleFieldProps {
 }
 
 export function HabitScheduleField({ control }: HabitScheduleFieldProps): ReactNode {
+  const styles = useStyles();
   const weekdays = useWeekdays();
   const frequency = useController({ control, name: 'frequency' }).field;
   const { field, fieldState } = useController({ control, name: 'chosenDays' });
@@ -37,19 +38,22 @@ export function HabitScheduleField({ control }: HabitScheduleFieldProps): ReactN
         onChange={frequency.onChange}
       />
       {hasChosenDays && (
-        <ChipGroup label="Days">
-          {weekdays.map(({ index, name, shortName }) => (
-            <Chip
-              key={index}
-              role="checkbox"
-              label={shortName}
-              aria-label={name}
-              isSelected={chosenDays.includes(index)}
-              onPress={() => toggleDay(index)}
-            />
-          ))}
-        </ChipGroup>
+<Inline role="group" aria-label="Days" gap="xs">
+{weekdays.map(({ index, name, initial }) => {
+const isChosen = chosenDays.includes(index);
+return (
+<Touchable key={index} role="checkbox" aria-label={name} aria-checked={isChosen} onPress={() => toggleDay(index)} style={[styles.day, isChosen && styles.chosenDay]}>
+<Text variant="small" weight="semibold" color={isChosen ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.3} numberOfLines={1}>{initial}</Text>
+</Touchable>
+);
+})}
+</Inline>
       )}
     </Field>
   );
 }
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  day: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center', borderRadius: radii.chip, backgroundColor: colors.fill },
+  chosenDay: { backgroundColor: colors.primary },
+}));

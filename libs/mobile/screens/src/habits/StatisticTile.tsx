@@ -25,6 +25,6 @@ export function StatisticTile({ icon, color, value, label }: StatisticTileProps)
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingVertical: 12, paddingLeft: 12, paddingRight: 6 },
+  tile: { flexGrow: 1, paddingVertical: 12, paddingLeft: 12, paddingRight: 4 },
   value: { marginTop: 6 },
 });

@@ -71,7 +71,10 @@ export const NotificationRow = memo(function NotificationRow({
             {title}
           </Text>
         }
-        subtitle={`${message}\n${timeAgo.charAt(0).toUpperCase()}${timeAgo.slice(1)}`}
+        subtitle={<>
+<Text variant="small" color={read ? 'textMuted' : 'text'} numberOfLines={4}>{message}</Text>
+<Text variant="caption" color="textMuted">{timeAgo.charAt(0).toUpperCase() + timeAgo.slice(1)}</Text>
+</>}
         trailingControl={
           <IconButton
             {...toggleAction}

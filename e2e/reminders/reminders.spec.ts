@@ -71,3 +71,28 @@ test('Mark all read can be undone', async ({ createDevice }) => {
 
   await expect(page.getByTestId('unread-dot')).toBeVisible();
 });
+
+test('a tapped event notification opens above another event’s editor', async ({ createDevice }) => {
+  const device = await startApp(createDevice, { includeRecords: true });
+  const { page } = device;
+  await expect.poll(() => device.getScheduledNotifications()).toHaveLength(48);
+  const notifications = await device.getScheduledNotifications();
+  const findId = (title: string): string =>
+    notifications.find((notification) => notification.title === title)?.id ?? '';
+  const titleField = page.getByRole('textbox', { name: 'Title' });
+  await device.respondToNotification(findId('Budget meeting'), 'open');
+  await expect(titleField).toHaveValue('Budget meeting');
+
+  await device.respondToNotification(findId('Dentist'), 'open');
+
+  await expect(titleField.last()).toHaveValue('Dentist');
+});
+
+test('a budget notification opens Finance', async ({ createDevice }) => {
+  const device = await startApp(createDevice, { includeRecords: true });
+  await openFromMore(device, 'Notifications');
+
+  await device.page.getByRole('button', { name: /^Unread, Food is over budget/ }).click();
+
+  await expect(device.page.getByRole('tab', { name: 'Finance', selected: true })).toBeVisible();
+});

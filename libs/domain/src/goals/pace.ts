@@ -33,7 +33,7 @@ export function getExpectedValue(
 }
 
 export function getGoalPace(input: PaceInput, today: string): GoalPace {
-  const { startValue, value, target, startDate, dueDate } = input;
+  const { startValue, value, target, dueDate } = input;
   if (target > 0 && value >= target) return { status: 'reached' };
   if (!dueDate) return { status: 'noDueDate' };
   if (dueDate < today) return { status: 'overdue', dueDate };

@@ -11,23 +11,35 @@ import { MINUTE_MS, toInstantMs, toWallClock } from '../timeZones';
 import type { Reminder } from './Reminder';
 import { getCandidateDates, isInWindow, type ReminderWindow } from './reminderWindow';
 
-/**
- * Returns the reminders in `reminderWindow` that fire `offsetsMin` before an occurrence. Without a
- * time of day, they count back from `ALL_DAY_REMINDER_TIME`.
- */
+function listFireTimes(
+  occurrenceMs: number,
+  offsetsMin: readonly number[],
+  reminderWindow: ReminderWindow,
+): number[] {
+  return offsetsMin
+    .map((offsetMin) => occurrenceMs - offsetMin * MINUTE_MS)
+    .filter(
+      (fireAt, index, fireTimes) =>
+        isInWindow(fireAt, reminderWindow) && fireTimes.indexOf(fireAt) === index,
+    );
+}
+
+/** Reminders of an occurrence without a time of day count back from `ALL_DAY_REMINDER_TIME`. */
+function getOccurrenceMs(date: string, time: string | null, timeZone: string): number {
+  return toInstantMs({ date, time: time ?? ALL_DAY_REMINDER_TIME }, timeZone);
+}
+
+/** Returns the reminders in `reminderWindow` that fire `offsetsMin` before a wall-clock time. */
 export function createOffsetReminders(
   occurrence: Omit<Reminder, 'fireAt'>,
   offsetsMin: readonly number[],
   reminderWindow: ReminderWindow,
-  occurrenceMs = toInstantMs(
-    { date: occurrence.date, time: occurrence.time ?? ALL_DAY_REMINDER_TIME },
-    reminderWindow.timeZone,
-  ),
 ): Reminder[] {
-  return [...new Set(offsetsMin)]
-    .map((offsetMin) => occurrenceMs - offsetMin * MINUTE_MS)
-    .filter((fireAt) => isInWindow(fireAt, reminderWindow))
-    .map((fireAt) => ({ ...occurrence, fireAt }));
+  const occurrenceMs = getOccurrenceMs(occurrence.date, occurrence.time, reminderWindow.timeZone);
+  return listFireTimes(occurrenceMs, offsetsMin, reminderWindow).map((fireAt) => ({
+    ...occurrence,
+    fireAt,
+  }));
 }
 
 export function createEventReminders(
@@ -35,22 +47,19 @@ export function createEventReminders(
   reminderWindow: ReminderWindow,
 ): Reminder[] {
   const { event, startMs, firstDate } = occurrence;
-  return createOffsetReminders(
-    {
-      sourceType: 'event',
-      sourceId: event.id,
-      occurrenceKey: getOccurrenceStartAt(occurrence),
-      title: event.title,
-      date: firstDate,
-      time: event.allDay ? null : toWallClock(startMs, reminderWindow.timeZone).time,
-      detail: event.location,
-      isRepeating: Boolean(event.repeatRule),
-    },
-    event.reminderOffsetsMin,
-    reminderWindow,
-    // A wall-clock time is ambiguous in the hour that daylight saving repeats.
-    event.allDay ? undefined : startMs,
-  );
+  const { timeZone } = reminderWindow;
+  const occurrenceMs = event.allDay ? getOccurrenceMs(firstDate, null, timeZone) : startMs;
+  return listFireTimes(occurrenceMs, event.reminderOffsetsMin, reminderWindow).map((fireAt) => ({
+    sourceType: 'event',
+    sourceId: event.id,
+    occurrenceKey: getOccurrenceStartAt(occurrence),
+    fireAt,
+    title: event.title,
+    date: firstDate,
+    time: event.allDay ? null : toWallClock(startMs, timeZone).time,
+    detail: event.location,
+    isRepeating: Boolean(event.repeatRule),
+  }));
 }
 
 export function createTaskReminders(task: Task, reminderWindow: ReminderWindow): Reminder[] {

@@ -8,13 +8,13 @@ import { useFormatter, useRecordRepository, useRuntime } from '@daykeep/state/ap
 import { saveGoal } from '@daykeep/state/goals';
 import { ColorPicker, FormBody, HeaderButton, RowGroup, Screen } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DateTimeRow } from '../common/DateTimeRow';
 import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
-import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useWriteAndClose } from '../finance/parts/useWriteAndClose';
 import { useAppNavigation } from '../navigation/hooks';
 import type { ScreenProps } from '../navigation/RouteTable';
 import { GoalTrackingFields } from './GoalTrackingFields';
@@ -52,14 +52,11 @@ function GoalEditor({ loadedGoal }: { loadedGoal: Goal | undefined }): ReactNode
   });
   const dueDate = useController({ control, name: 'dueDate' }).field;
   const color = useController({ control, name: 'color' }).field;
-  const closeEditor = useDiscardGuard(formState.isDirty);
-  const isSaved = useRef(false);
+  const writeAndClose = useWriteAndClose(formState.isDirty);
 
   const submitGoal = handleSubmit((draft) => {
-    isSaved.current ||= attemptWrite(() =>
-      saveGoal(database.records, store.getState(), draft, loadedGoal),
-    );
-    if (isSaved.current) closeEditor();
+    const write = (): unknown => saveGoal(database.records, store.getState(), draft, loadedGoal);
+    writeAndClose(() => attemptWrite(write));
   });
 
   return (

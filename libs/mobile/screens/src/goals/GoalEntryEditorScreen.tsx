@@ -7,14 +7,14 @@ import {
 import { useFormatter, useRecord, useRecordRepository, useToday } from '@daykeep/state/app';
 import { Button, Field, FormBody, RowGroup, Screen, SegmentedControl } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DateTimeRow } from '../common/DateTimeRow';
 import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
-import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useDeleteWithUndo } from '../common/useUndoableWrite';
+import { useWriteAndClose } from '../finance/parts/useWriteAndClose';
 import { useAppNavigation } from '../navigation/hooks';
 import type { ScreenProps } from '../navigation/RouteTable';
 
@@ -55,20 +55,18 @@ function GoalEntryEditor({ goal, loadedEntry }: GoalEntryEditorProps): ReactNode
   });
   const sign = useController({ control, name: 'sign' }).field;
   const date = useController({ control, name: 'date' });
-  const closeEditor = useDiscardGuard(formState.isDirty);
-  const isSaved = useRef(false);
+  const writeAndClose = useWriteAndClose(formState.isDirty);
 
   const saveEntry = handleSubmit((fields) => {
-    isSaved.current ||= attemptWrite(() =>
+    const write = (): unknown =>
       loadedEntry
         ? records.saveEdits('goalEntry', loadedEntry, fields)
-        : records.create('goalEntry', { ...fields, goalId: goal.id }),
-    );
-    if (isSaved.current) closeEditor();
+        : records.create('goalEntry', { ...fields, goalId: goal.id });
+    writeAndClose(() => attemptWrite(write));
   });
 
   function deleteEntry(entryId: string): void {
-    if (deleteWithUndo('goalEntry', entryId, 'Entry deleted')) closeEditor();
+    writeAndClose(() => deleteWithUndo('goalEntry', entryId, 'Entry deleted'));
   }
 
   return (

@@ -28,7 +28,11 @@ export const HabitDayCell = memo(function HabitDayCell({
   const { formatDate } = useFormatter();
   const isFuture = date > today;
   // A tint, because small text on a solid palette colour can miss a contrast of 4.5.
-  const checkedStyle = { backgroundColor: applyOpacity(colors[color], 0.25), borderColor: colors[color], borderWidth: 2 };
+  const checkedStyle = {
+    backgroundColor: applyOpacity(colors[color], 0.25),
+    borderColor: colors[color],
+    borderWidth: 2,
+  };
   return (
     <Touchable
       role="checkbox"
@@ -39,16 +43,15 @@ export const HabitDayCell = memo(function HabitDayCell({
       style={styles.cell}
     >
       <View style={[styles.ring, date === today && { borderColor: colors.text }]}>
-        <View
-          style={[
-            styles.face,
-            isDue && !isFuture && styles.due,
-            isChecked && checkedStyle,
-          ]}
-        >
-<Text variant="small" weight={isChecked ? 'bold' : 'regular'} maxFontSizeMultiplier={1.3} isTabular>
-{Number(date.slice(8))}
-</Text>
+        <View style={[styles.face, isDue && !isFuture && styles.due, isChecked && checkedStyle]}>
+          <Text
+            variant="small"
+            weight={isChecked ? 'bold' : 'regular'}
+            maxFontSizeMultiplier={1.3}
+            isTabular
+          >
+            {Number(date.slice(8))}
+          </Text>
         </View>
       </View>
     </Touchable>

@@ -12,13 +12,13 @@ import {
   type CatalogIconName,
 } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DateTimeRow } from '../common/DateTimeRow';
 import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
-import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useWriteAndClose } from '../finance/parts/useWriteAndClose';
 import { useAppNavigation } from '../navigation/hooks';
 import type { ScreenProps } from '../navigation/RouteTable';
 import { HabitScheduleField } from './HabitScheduleField';
@@ -76,16 +76,14 @@ function HabitEditor({ loadedHabit }: { loadedHabit: Habit | undefined }): React
   const reminderTime = useController({ control, name: 'reminderTime' }).field;
   const color = useController({ control, name: 'color' }).field;
   const icon = useController({ control, name: 'icon' }).field;
-  const closeEditor = useDiscardGuard(formState.isDirty);
-  const isSaved = useRef(false);
+  const writeAndClose = useWriteAndClose(formState.isDirty);
 
   const saveHabit = handleSubmit((fields) => {
-    isSaved.current ||= attemptWrite(() =>
+    const write = (): unknown =>
       loadedHabit
         ? records.saveEdits('habit', loadedHabit, fields)
-        : records.create('habit', fields),
-    );
-    if (isSaved.current) closeEditor();
+        : records.create('habit', fields);
+    writeAndClose(() => attemptWrite(write));
   });
 
   return (

@@ -38,22 +38,44 @@ export function HabitScheduleField({ control }: HabitScheduleFieldProps): ReactN
         onChange={frequency.onChange}
       />
       {hasChosenDays && (
-<Inline role="group" aria-label="Days" gap="xs">
-{weekdays.map(({ index, name, initial }) => {
-const isChosen = chosenDays.includes(index);
-return (
-<Touchable key={index} role="checkbox" aria-label={name} aria-checked={isChosen} onPress={() => toggleDay(index)} style={[styles.day, isChosen && styles.chosenDay]}>
-<Text variant="small" weight="semibold" color={isChosen ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.3} numberOfLines={1}>{initial}</Text>
-</Touchable>
-);
-})}
-</Inline>
+        <Inline role="group" aria-label="Days" gap="xs">
+          {weekdays.map(({ index, name, initial }) => {
+            const isChosen = chosenDays.includes(index);
+            return (
+              <Touchable
+                key={index}
+                role="checkbox"
+                aria-label={name}
+                aria-checked={isChosen}
+                onPress={() => toggleDay(index)}
+                style={[styles.day, isChosen && styles.chosenDay]}
+              >
+                <Text
+                  variant="small"
+                  weight="semibold"
+                  color={isChosen ? 'onPrimary' : 'text'}
+                  maxFontSizeMultiplier={1.3}
+                  numberOfLines={1}
+                >
+                  {initial}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </Inline>
       )}
     </Field>
   );
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  day: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center', borderRadius: radii.chip, backgroundColor: colors.fill },
+  day: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.chip,
+    backgroundColor: colors.fill,
+  },
   chosenDay: { backgroundColor: colors.primary },
 }));

@@ -71,10 +71,16 @@ export const NotificationRow = memo(function NotificationRow({
             {title}
           </Text>
         }
-        subtitle={<>
-<Text variant="small" color={read ? 'textMuted' : 'text'} numberOfLines={4}>{message}</Text>
-<Text variant="caption" color="textMuted">{timeAgo.charAt(0).toUpperCase() + timeAgo.slice(1)}</Text>
-</>}
+        subtitle={
+          <>
+            <Text variant="small" color={read ? 'textMuted' : 'text'} numberOfLines={4}>
+              {message}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {timeAgo.charAt(0).toUpperCase() + timeAgo.slice(1)}
+            </Text>
+          </>
+        }
         trailingControl={
           <IconButton
             {...toggleAction}

@@ -68,7 +68,8 @@ export function NotificationsScreen(): ReactNode {
 
   function markAllRead(): void {
     const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
-    const onUndo = () => setNotificationsRead(records, unreadIds, false).catch(showWriteError);
+    const onUndo = (): Promise<void> =>
+      setNotificationsRead(records, unreadIds, false).catch(showWriteError);
     setNotificationsRead(records, unreadIds, true)
       .then(() => showSnackbar({ message: 'All marked as read', onUndo }))
       .catch(showWriteError);

@@ -1,11 +1,12 @@
 import type { Notification } from '@daykeep/domain/notifications';
 import { compareText } from '@daykeep/domain/text';
 import { createSelector } from '@reduxjs/toolkit';
-import { memoizeByIdentity, selectTable, type RecordsState } from '../records';
+import { memoizeByIdentity, selectTable, type RecordsState, type RecordTable } from '../records';
 
 type State = { records: RecordsState };
 
-const selectNotificationTable = (state: State) => selectTable(state, 'notification');
+const selectNotificationTable = (state: State): RecordTable<'notification'> =>
+  selectTable(state, 'notification');
 
 const countUnread = memoizeByIdentity(
   (notifications: readonly Notification[]) => notifications.filter(({ read }) => !read).length,

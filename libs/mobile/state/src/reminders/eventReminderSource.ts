@@ -7,7 +7,9 @@ import {
   type EventSeries,
 } from '@daykeep/domain/calendar';
 import { createEventReminders, getCandidateDates } from '@daykeep/domain/reminders';
+import { createSelector } from '@reduxjs/toolkit';
 import { getSeriesIndex } from '../calendar';
+import { createDateRange, memoizeByRange } from '../calendar/memoizeByRange';
 import { selectLocale } from '../environment';
 import { memoizeByIdentity, selectPartition, selectTable } from '../records';
 import { collectReminders, type ReminderSource, type RemindersState } from './ReminderSource';
@@ -16,9 +18,15 @@ const listEventsWithReminders = memoizeByIdentity((events: readonly CalendarEven
   events.filter(({ reminderOffsetsMin }) => reminderOffsetsMin.length > 0),
 );
 
-function selectEventsWithReminders(state: RemindersState): CalendarEvent[] {
-  return Object.values(selectTable(state, 'event')).flatMap(listEventsWithReminders);
-}
+const listSeriesOccurrences = memoizeByRange(
+  (series: EventSeries, { firstDate, lastDate, timeZone }) =>
+    series.listOccurrences(firstDate, lastDate, timeZone),
+);
+
+const selectEventsWithReminders = createSelector(
+  [(state: RemindersState) => selectTable(state, 'event')],
+  (table) => Object.values(table).flatMap(listEventsWithReminders),
+);
 
 function selectSeriesById(state: RemindersState): ReadonlyMap<string, EventSeries> {
   return getSeriesIndex(selectPartition(state, 'event', SERIES_PARTITION)).seriesById;
@@ -37,9 +45,10 @@ export const eventReminderSource: ReminderSource = {
       if (series) {
         const maxOffsetMin = Math.max(...event.reminderOffsetsMin);
         const { firstDate, lastDate } = getCandidateDates(reminderWindow, maxOffsetMin);
-        return series
-          .listOccurrences(firstDate, lastDate, timeZone)
-          .flatMap((occurrence) => createEventReminders(occurrence, reminderWindow));
+        return listSeriesOccurrences(
+          series,
+          createDateRange(firstDate, lastDate, timeZone),
+        ).flatMap((occurrence) => createEventReminders(occurrence, reminderWindow));
       }
       const startDate = event.startAt.slice(0, 10);
       if (startDate < singleEventDates.firstDate || startDate > singleEventDates.lastDate)

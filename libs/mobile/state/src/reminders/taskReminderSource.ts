@@ -1,8 +1,13 @@
 import { MINUTES_PER_UNIT } from '@daykeep/domain/calendar';
 import { createTaskReminders, getCandidateDates } from '@daykeep/domain/reminders';
 import { getDueDate } from '@daykeep/domain/tasks';
+import { createSelector } from '@reduxjs/toolkit';
 import { completeTask, selectOpenTasks } from '../tasks';
 import { collectReminders, type ReminderSource } from './ReminderSource';
+
+const selectTasksWithReminders = createSelector([selectOpenTasks], (tasks) =>
+  tasks.filter(({ reminderOffsetsMin }) => reminderOffsetsMin?.length),
+);
 
 export const taskReminderSource: ReminderSource = {
   type: 'task',
@@ -11,16 +16,17 @@ export const taskReminderSource: ReminderSource = {
 
   listReminders(state, reminderWindow) {
     const { firstDate, lastDate } = getCandidateDates(reminderWindow, MINUTES_PER_UNIT.week);
-    return collectReminders(selectOpenTasks(state), (task) => {
-      if (!task.dueAt || !task.reminderOffsetsMin?.length) return [];
-      const dueDate = getDueDate(task.dueAt);
+    return collectReminders(selectTasksWithReminders(state), (task) => {
+      const dueDate = getDueDate(task.dueAt ?? '');
       if (dueDate < firstDate || dueDate > lastDate) return [];
       return createTaskReminders(task, reminderWindow);
     });
   },
 
   isPending: (state, { sourceId, occurrenceKey }) =>
-    selectOpenTasks(state).some(({ id, dueAt }) => id === sourceId && dueAt === occurrenceKey),
+    selectTasksWithReminders(state).some(
+      ({ id, dueAt }) => id === sourceId && dueAt === occurrenceKey,
+    ),
 
   complete(records, { sourceId, occurrenceKey }, now) {
     const task = records.get('task', sourceId);

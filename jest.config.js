@@ -13,6 +13,7 @@ const untranspiledPackages = [
   'react-redux',
   '@reduxjs/toolkit',
   '@noble',
+  'otpauth',
   '@notifee',
   'otpauth',
 ];

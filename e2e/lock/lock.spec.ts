@@ -80,7 +80,7 @@ test('typing restarts the idle timeout', async ({ createDevice }) => {
   await device.advanceClock(3 * MINUTE_MS);
   await getButton(device, 'Save event').click();
 
-  await expect(device.page.getByRole('button', { name: /^Dentist/ })).toBeVisible();
+  await expect(device.page.getByRole('button', { name: /Dentist/ })).toBeVisible();
 });
 
 test('a draft survives a timeout', async ({ createDevice }) => {

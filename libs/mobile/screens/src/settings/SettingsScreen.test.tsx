@@ -3,7 +3,8 @@ import { renderApp } from '../../../../../dev/testing/renderApp';
 import { FakeAccountServer, SIGN_IN } from '../../../../../tests/account/FakeAccountServer';
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openSettings(): Promise<void> {

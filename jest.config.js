@@ -13,7 +13,6 @@ const untranspiledPackages = [
   'react-redux',
   '@reduxjs/toolkit',
   '@noble',
-  'otpauth',
   '@notifee',
   'otpauth',
 ];

@@ -1,39 +1,33 @@
 import type { Formatter } from '@daykeep/state/environment';
 import type { DeletedItem, DeletedItemType } from '@daykeep/state/settings';
 import type { ColorName, IconComponent } from '@daykeep/ui';
-import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
-import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Layers from 'lucide-react-native/icons/layers';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Repeat from 'lucide-react-native/icons/repeat';
-import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import Tag from 'lucide-react-native/icons/tag';
-import Target from 'lucide-react-native/icons/target';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { RESULT_KINDS } from '../search/resultKinds';
 
 export const DELETED_ITEM_KINDS: Record<
   DeletedItemType,
   { label: string; icon: IconComponent; color: ColorName }
 > = {
-  task: { label: 'Task', icon: SquareCheck, color: 'teal' },
+  task: { ...RESULT_KINDS.task, label: 'Task' },
   project: { label: 'Project', icon: Layers, color: 'teal' },
-  event: { label: 'Event', icon: Calendar, color: 'indigo' },
-  note: { label: 'Note', icon: NotebookPen, color: 'amber' },
+  event: { ...RESULT_KINDS.event, label: 'Event' },
+  note: { ...RESULT_KINDS.note, label: 'Note' },
   account: { label: 'Account', icon: Wallet, color: 'blue' },
   category: { label: 'Category', icon: Tag, color: 'blue' },
   budget: { label: 'Budget', icon: ChartPie, color: 'blue' },
-  transaction: { label: 'Transaction', icon: Receipt, color: 'blue' },
+  transaction: { ...RESULT_KINDS.transaction, label: 'Transaction' },
   bill: { label: 'Bill', icon: CalendarClock, color: 'blue' },
-  habit: { label: 'Habit', icon: Repeat, color: 'green' },
-  goal: { label: 'Goal', icon: Target, color: 'green' },
-  goalEntry: { label: 'Goal progress', icon: Target, color: 'green' },
+  habit: { ...RESULT_KINDS.habit, label: 'Habit' },
+  goal: { ...RESULT_KINDS.goal, label: 'Goal' },
+  goalEntry: { ...RESULT_KINDS.goal, label: 'Goal progress' },
   folder: { label: 'Folder', icon: Folder, color: 'secure' },
-  document: { label: 'Document', icon: FileText, color: 'secure' },
+  document: { ...RESULT_KINDS.document, label: 'Document' },
   passwordEntry: { label: 'Password', icon: KeyRound, color: 'secure' },
 };
 

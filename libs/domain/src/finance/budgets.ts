@@ -1,7 +1,9 @@
 import { countDaysInMonth, getLocalMonth } from '../dates';
 import { compareText } from '../text';
 import { resolveCategoryId, type CategoryIndex } from './categoryIndex';
+import { addToTotal } from './mergeTotals';
 import type { Budget } from './records';
+import type { ValuesByCategoryId } from './transactionTotals';
 
 export type ActiveBudget = Budget & { limitCents: number };
 
@@ -25,6 +27,19 @@ export function listActiveBudgets(
   return [...latestByKey.values()].filter(
     (budget): budget is ActiveBudget => budget.limitCents !== null,
   );
+}
+
+/** The limits in `month`, by the id of the visible category. */
+export function computeBudgetLimits(
+  budgets: readonly Budget[],
+  index: CategoryIndex,
+  month: string,
+): ValuesByCategoryId {
+  const limitsById = new Map<string | null, number>();
+  for (const { categoryId, limitCents } of listActiveBudgets(budgets, index, month)) {
+    addToTotal(limitsById, resolveCategoryId(index, categoryId), limitCents);
+  }
+  return limitsById;
 }
 
 /** Records with equal keys replace each other. Null for a deleted category. */

@@ -1,6 +1,7 @@
 export * from './budgets';
 export * from './categoryIndex';
 export * from './categoryStyle';
+export * from './mergeTotals';
 export * from './monthSummary';
 export * from './records';
 export * from './suggestions';

@@ -1,14 +1,9 @@
 import { countDaysInMonth } from '../dates';
 import { sumCents } from '../money';
-import { listActiveBudgets } from './budgets';
 import { resolveCategory, resolveCategoryId, type CategoryIndex } from './categoryIndex';
-import type { Budget, Category } from './records';
-import {
-  addToTotal,
-  foldByCategory,
-  type TransactionTotals,
-  type ValuesByCategoryId,
-} from './transactionTotals';
+import { foldByCategory } from './mergeTotals';
+import type { Category } from './records';
+import type { TransactionTotals, ValuesByCategoryId } from './transactionTotals';
 
 export interface CategoryAmount {
   /** Undefined for transactions without a category. */
@@ -48,14 +43,10 @@ export interface MonthSummary {
 export function summarizeMonth(
   month: string,
   totals: TransactionTotals,
-  budgetRecords: readonly Budget[],
+  limitsById: ValuesByCategoryId,
   index: CategoryIndex,
 ): MonthSummary {
   const spendingById = foldByCategory(totals.spendingCentsByCategoryId, index);
-  const limitsById = new Map<string | null, number>();
-  for (const { categoryId, limitCents } of listActiveBudgets(budgetRecords, index, month)) {
-    addToTotal(limitsById, resolveCategoryId(index, categoryId), limitCents);
-  }
   const budgets = index.categories.flatMap((category) => {
     const limitCents = limitsById.get(category.id);
     if (limitCents === undefined) return [];

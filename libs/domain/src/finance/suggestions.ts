@@ -1,7 +1,7 @@
 import { resolveCategoryId, type CategoryIndex } from './categoryIndex';
+import { addToTotal } from './mergeTotals';
 import type { Category, Transaction, TransactionType } from './records';
 import { listCategoryParts } from './transactionRules';
-import { addToTotal } from './transactionTotals';
 
 /** Expenses and refunds share their categories and notes; income and transfers have their own. */
 export function isSuggestionFor(transaction: Transaction, type: TransactionType): boolean {

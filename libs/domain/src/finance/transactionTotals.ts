@@ -1,5 +1,5 @@
-import { resolveCategoryId, type CategoryIndex } from './categoryIndex';
-import type { Transaction } from './records';
+import { sumCents } from '../money';
+import type { Split, Transaction } from './records';
 import { getSignedAmountCents, listCategoryParts } from './transactionRules';
 
 /** The null key is "no category". */
@@ -19,70 +19,86 @@ export interface TransactionTotals {
   countByAccountId: ReadonlyMap<string, number>;
 }
 
-export function addToTotal<Key>(totals: Map<Key, number>, key: Key, value: number): void {
-  totals.set(key, (totals.get(key) ?? 0) + value);
+interface AccountSums {
+  count: number;
+  balanceChangeCents: number;
 }
 
+interface CategorySums {
+  count: number;
+  /** Undefined until the category has such a transaction, which differs from a sum of 0. */
+  incomeCents: number | undefined;
+  spendingCentsByDay: number[] | undefined;
+}
+
+/** Runs on every save, so it makes one map lookup per account and per part of a transaction. */
 export function computeTransactionTotals(transactions: readonly Transaction[]): TransactionTotals {
-  const totals = {
-    incomeCents: 0,
-    spendingCents: 0,
-    dailySpendingCentsByCategoryId: new Map<string | null, number[]>(),
-    spendingCentsByCategoryId: new Map<string | null, number>(),
-    incomeCentsByCategoryId: new Map<string | null, number>(),
-    countByCategoryId: new Map<string | null, number>(),
-    balanceChangeCentsByAccountId: new Map<string, number>(),
-    countByAccountId: new Map<string, number>(),
-  };
+  const accounts = new Map<string, AccountSums>();
+  const categories = new Map<string | null, CategorySums>();
 
   function addToAccount(accountId: string, changeCents: number): void {
-    addToTotal(totals.balanceChangeCentsByAccountId, accountId, changeCents);
-    addToTotal(totals.countByAccountId, accountId, 1);
+    let sums = accounts.get(accountId);
+    if (!sums) {
+      sums = { count: 0, balanceChangeCents: 0 };
+      accounts.set(accountId, sums);
+    }
+    sums.count++;
+    sums.balanceChangeCents += changeCents;
   }
 
-  function addToDay(categoryId: string | null, dayIndex: number, spentCents: number): void {
-    const centsByDay =
-      totals.dailySpendingCentsByCategoryId.get(categoryId) ?? new Array<number>(31).fill(0);
-    centsByDay[dayIndex] = (centsByDay[dayIndex] ?? 0) + spentCents;
-    totals.dailySpendingCentsByCategoryId.set(categoryId, centsByDay);
+  function addToCategory({ type, date }: Transaction, { categoryId, amountCents }: Split): void {
+    let sums = categories.get(categoryId);
+    if (!sums) {
+      sums = { count: 0, incomeCents: undefined, spendingCentsByDay: undefined };
+      categories.set(categoryId, sums);
+    }
+    sums.count++;
+    if (type === 'income') {
+      sums.incomeCents = (sums.incomeCents ?? 0) + amountCents;
+      return;
+    }
+    const centsByDay = (sums.spendingCentsByDay ??= new Array<number>(31).fill(0));
+    const dayIndex = Number(date.slice(8)) - 1;
+    centsByDay[dayIndex] =
+      (centsByDay[dayIndex] ?? 0) + (type === 'refund' ? -amountCents : amountCents);
   }
 
   for (const transaction of transactions) {
-    const { type, destinationAccountId } = transaction;
     addToAccount(transaction.accountId, getSignedAmountCents(transaction));
-    if (type === 'transfer' && destinationAccountId) {
-      addToAccount(destinationAccountId, transaction.amountCents);
+    if (transaction.type === 'transfer' && transaction.destinationAccountId) {
+      addToAccount(transaction.destinationAccountId, transaction.amountCents);
     }
-    for (const { categoryId, amountCents } of listCategoryParts(transaction)) {
-      addToTotal(totals.countByCategoryId, categoryId, 1);
-      if (type === 'income') {
-        totals.incomeCents += amountCents;
-        addToTotal(totals.incomeCentsByCategoryId, categoryId, amountCents);
-      } else {
-        const spentCents = type === 'refund' ? -amountCents : amountCents;
-        totals.spendingCents += spentCents;
-        addToDay(categoryId, Number(transaction.date.slice(8)) - 1, spentCents);
-        addToTotal(totals.spendingCentsByCategoryId, categoryId, spentCents);
-      }
-    }
+    for (const part of listCategoryParts(transaction)) addToCategory(transaction, part);
   }
-  return totals;
+
+  const dailySpendingCentsByCategoryId = mapValues(categories, (sums) => sums.spendingCentsByDay);
+  const spendingCentsByCategoryId = mapValues(dailySpendingCentsByCategoryId, sumValues);
+  const incomeCentsByCategoryId = mapValues(categories, (sums) => sums.incomeCents);
+  return {
+    incomeCents: sumValues([...incomeCentsByCategoryId.values()]),
+    spendingCents: sumValues([...spendingCentsByCategoryId.values()]),
+    dailySpendingCentsByCategoryId,
+    spendingCentsByCategoryId,
+    incomeCentsByCategoryId,
+    countByCategoryId: mapValues(categories, (sums) => sums.count),
+    balanceChangeCentsByAccountId: mapValues(accounts, (sums) => sums.balanceChangeCents),
+    countByAccountId: mapValues(accounts, (sums) => sums.count),
+  };
 }
 
-/** Re-keys values from raw category ids to the ids of visible categories. */
-export function foldByCategory(
-  valuesByRawId: ValuesByCategoryId,
-  index: CategoryIndex,
-): ValuesByCategoryId {
-  const values = new Map<string | null, number>();
-  valuesByRawId.forEach((value, rawId) =>
-    addToTotal(values, resolveCategoryId(index, rawId), value),
-  );
+function sumValues(values: readonly number[]): number {
+  return sumCents(values, (cents) => cents);
+}
+
+/** Leaves out the keys for which `getValue` returns undefined. */
+function mapValues<Key, Input, Output>(
+  map: ReadonlyMap<Key, Input>,
+  getValue: (input: Input) => Output | undefined,
+): Map<Key, Output> {
+  const values = new Map<Key, Output>();
+  map.forEach((input, key) => {
+    const value = getValue(input);
+    if (value !== undefined) values.set(key, value);
+  });
   return values;
-}
-
-export function mergeTotals<Key>(maps: readonly ReadonlyMap<Key, number>[]): Map<Key, number> {
-  const merged = new Map<Key, number>();
-  for (const map of maps) map.forEach((value, key) => addToTotal(merged, key, value));
-  return merged;
 }

@@ -1,5 +1,6 @@
 import { getLocalMonth } from '@daykeep/domain/dates';
 import {
+  computeBudgetLimits,
   computeTransactionTotals,
   createCategoryIndex,
   foldByCategory,
@@ -73,13 +74,15 @@ export function selectMonthTotals(state: State, month: string): TransactionTotal
   return getMonthTotals(selectPartition(state, 'transaction', month));
 }
 
+const getMonthArgument = (_state: State, month: string): string => month;
+
+const selectBudgetLimits = createSelector(
+  [(state: State) => selectRecords(state, 'budget'), selectCategoryIndex, getMonthArgument],
+  computeBudgetLimits,
+);
+
 export const selectMonthSummary: (state: State, month: string) => MonthSummary = createSelector(
-  [
-    (_state: State, month: string) => month,
-    selectMonthTotals,
-    (state: State) => selectRecords(state, 'budget'),
-    selectCategoryIndex,
-  ],
+  [getMonthArgument, selectMonthTotals, selectBudgetLimits, selectCategoryIndex],
   summarizeMonth,
 );
 

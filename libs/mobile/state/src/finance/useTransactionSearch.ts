@@ -14,6 +14,9 @@ import { getNoteIndex, type MonthPartition } from './monthCaches';
 import { selectMonthPartitions } from './selectors';
 import { selectSearchContext } from './transactionSearch';
 
+/** Half a frame, because a slice ends only after a whole month. */
+const SLICE_DURATION_MS = 8;
+
 export interface TransactionSearchResult extends CashFlow {
   /** Newest first. */
   matchesByMonth: Transaction[][];
@@ -52,7 +55,7 @@ export function useTransactionSearch(filter: TransactionFilter): TransactionSear
 
     async function searchMonths(): Promise<void> {
       await yieldToEventLoop();
-      await forEachInSlices(partitions, addMonth);
+      await forEachInSlices(partitions, addMonth, undefined, SLICE_DURATION_MS);
       if (isCurrent) setResult(nextResult);
     }
 

@@ -1,6 +1,6 @@
 import { openFromMore, unlockApp } from '../support/flows';
 import { expect, test } from '../support/test';
-import { createNote, getBodyInput, getButton, getNoteRow, startInNotes } from './noteFlows';
+import { getBodyInput, getButton, getNoteRow, pasteBody, startInNotes } from './noteFlows';
 
 test('text survives when the app is closed from the background', async ({ createDevice }) => {
   const device = await startInNotes(createDevice);
@@ -23,7 +23,7 @@ test('a failed save is shown, asks before leaving, and can be retried', async ({
   await device.setWritesFailing(true);
   await getBodyInput(device).fill('Do not lose this');
 
-  await getButton(device, 'Back').click();
+  await getButton(device, 'Back to Notes').click();
   await getButton(device, 'Keep editing').click();
   await expect(device.page.getByRole('alert')).toContainText('Couldn’t save');
   await device.setWritesFailing(false);
@@ -82,7 +82,10 @@ test('a rename updates the links to the note', async ({ createDevice }) => {
 test('a 1 MB note is shown in part and stays editable', async ({ createDevice }) => {
   const device = await startInNotes(createDevice);
   const paragraph = `## Chapter\n\n${'word '.repeat(197)}.\n\n`;
-  await createNote(device, 'Novel', paragraph.repeat(1000));
+  await getButton(device, 'New note').click();
+  await device.page.getByRole('textbox', { name: 'Title' }).fill('Novel');
+  await pasteBody(device, paragraph.repeat(1000));
+  await getButton(device, 'Done').click();
   await getNoteRow(device, 'Novel').click();
   const headings = device.page.getByRole('heading', { name: 'Chapter' });
   await expect(headings.first()).toBeVisible();

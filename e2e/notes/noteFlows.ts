@@ -32,6 +32,14 @@ export async function createNote(device: Device, title: string, body: string): P
   await expect(getNoteRow(device, title)).toBeVisible();
 }
 
+/** Sets the text in one input event. Chromium's `fill` lays the input out after every line. */
+export function pasteBody(device: Device, body: string): Promise<void> {
+  return getBodyInput(device).evaluate((input: HTMLTextAreaElement, text) => {
+    input.setRangeText(text, 0, input.value.length);
+    input.dispatchEvent(new Event('input', { bubbles: true }));
+  }, body);
+}
+
 /** Starts and ends on the note's detail screen. */
 export async function replaceBody(device: Device, body: string): Promise<void> {
   await getButton(device, 'Edit').click();

@@ -4,6 +4,7 @@ import {
   getBodyInput,
   getButton,
   getNoteRow,
+  pasteBody,
   startInNotes,
 } from '../notes/noteFlows';
 import { openTab, startApp } from '../support/flows';
@@ -28,7 +29,7 @@ test('notes, empty and with long text', async ({ createDevice }) => {
   await captureScreen(device, 'note-rich');
   await getButton(device, 'Edit').click();
   await device.setWritesFailing(true);
-  await getBodyInput(device).fill(`${RICH_BODY}\n\n`.repeat(200));
+  await pasteBody(device, `${RICH_BODY}\n\n`.repeat(200));
   await expect(device.page.getByRole('alert')).toBeVisible();
   await captureScreen(device, 'note-editor-long-error');
 });

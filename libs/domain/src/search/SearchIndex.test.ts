@@ -62,16 +62,24 @@ describe('SearchIndex', () => {
     expect(searchKeys(index, 'tram')).toEqual(['3', '1']);
   });
 
-  test('the trigram filter never hides a substring', () => {
-    const bodies = fc.string({ unit: fc.constantFrom(...'abcя東京語ア1'), minLength: 250 });
-    fc.assert(
-      fc.property(bodies, fc.nat(240), fc.integer({ min: 1, max: 9 }), (body, start, length) => {
-        const index = createIndex([{ key: '1', title: 'x', body }]);
-        expect(searchKeys(index, body.slice(start, start + length))).toEqual(['1']);
-      }),
-      { seed: 1 },
-    );
-  });
+  test.each([20, 250])(
+    'the filters hide no substring of a text of at least %i characters',
+    (minLength) => {
+      const bodies = fc.string({ unit: fc.constantFrom(...'abcя東京語ア1'), minLength });
+      fc.assert(
+        fc.property(
+          bodies,
+          fc.nat(minLength - 10),
+          fc.integer({ min: 1, max: 9 }),
+          (body, start, length) => {
+            const index = createIndex([{ key: '1', title: 'x', body }]);
+            expect(searchKeys(index, body.slice(start, start + length))).toEqual(['1']);
+          },
+        ),
+        { seed: 1 },
+      );
+    },
+  );
 });
 
 describe('highlights', () => {

@@ -1,6 +1,12 @@
 import { matchesSearchTerms, normalizeSearchText } from '../text';
 import { SortedList } from './SortedList';
-import { createTrigramFilter, listTrigramHashes, mayContainTrigrams } from './trigramFilter';
+import {
+  createTextFilters,
+  createTextMasks,
+  listNgramHashes,
+  mayContainNgrams,
+  type TextFilters,
+} from './textFilters';
 
 export interface SearchableFields<Item> {
   getTitle(item: Item): string;
@@ -9,13 +15,12 @@ export interface SearchableFields<Item> {
   getSortKey(item: Item): string;
 }
 
-interface IndexEntry<Item> {
+interface IndexEntry<Item> extends TextFilters {
   item: Item;
   sortKey: string;
   title: string;
   /** The title and the body, or null without a body. */
   fullText: string | null;
-  filter: Int32Array | null;
 }
 
 /** Finds terms as substrings, so it needs no word boundaries in Chinese or Japanese. */
@@ -28,8 +33,8 @@ export class SearchIndex<Item> {
     const title = normalizeSearchText(this.fields.getTitle(item));
     const body = this.fields.getBody?.(item);
     const fullText = body ? `${title}\n${normalizeSearchText(body)}` : null;
-    const filter = fullText === null ? null : createTrigramFilter(fullText);
-    this.entries.add({ item, sortKey: this.fields.getSortKey(item), title, fullText, filter });
+    const sortKey = this.fields.getSortKey(item);
+    this.entries.add({ item, sortKey, title, fullText, ...createTextFilters(fullText ?? title) });
   }
 
   remove(item: Item): void {
@@ -39,11 +44,15 @@ export class SearchIndex<Item> {
   /** Returns the items that hold every one of `terms`, title matches first. */
   search(terms: string[], limit = Infinity): Item[] {
     if (terms.length === 0) return [];
-    const hashes = terms.flatMap(listTrigramHashes);
+    const { characterMask, bigramMask } = createTextMasks(terms);
+    const hashes = terms.flatMap(listNgramHashes);
     const titleMatches: Item[] = [];
     const bodyMatches: Item[] = [];
-    for (const { item, title, fullText, filter } of this.entries.items) {
-      if (filter !== null && !mayContainTrigrams(filter, hashes)) continue;
+    for (const entry of this.entries.items) {
+      if ((entry.characterMask & characterMask) !== characterMask) continue;
+      if ((entry.bigramMask & bigramMask) !== bigramMask) continue;
+      if (entry.ngramFilter !== null && !mayContainNgrams(entry.ngramFilter, hashes)) continue;
+      const { item, title, fullText } = entry;
       if (matchesSearchTerms(title, terms)) {
         titleMatches.push(item);
         if (titleMatches.length >= limit) break;

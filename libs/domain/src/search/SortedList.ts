@@ -1,30 +1,54 @@
-/** Keeps items in descending order of a unique key. An edit is a binary search and a splice. */
+/** On Hermes, splicing into one array of thousands is the larger part of building an index. */
+const MAX_CHUNK_LENGTH = 256;
+
+/** Keeps items in descending order of a unique key. */
 export class SortedList<Item> {
-  private readonly sortedItems: Item[] = [];
+  /** Never empty, and neither is any chunk unless it is the only one. */
+  private readonly chunks: Item[][] = [[]];
+  private cachedItems: Item[] | null = null;
 
   constructor(private readonly getSortKey: (item: Item) => string) {}
 
   get items(): readonly Item[] {
-    return this.sortedItems;
+    this.cachedItems ??= ([] as Item[]).concat(...this.chunks);
+    return this.cachedItems;
   }
 
   add(item: Item): void {
-    this.sortedItems.splice(this.findIndex(this.getSortKey(item)), 0, item);
+    const { chunk, chunkIndex, itemIndex } = this.findPosition(this.getSortKey(item));
+    chunk.splice(itemIndex, 0, item);
+    if (chunk.length > MAX_CHUNK_LENGTH) {
+      this.chunks.splice(chunkIndex + 1, 0, chunk.splice(MAX_CHUNK_LENGTH / 2));
+    }
+    this.cachedItems = null;
   }
 
   /** The list must hold an item with `sortKey`. */
   remove(sortKey: string): void {
-    this.sortedItems.splice(this.findIndex(sortKey), 1);
+    const { chunk, chunkIndex, itemIndex } = this.findPosition(sortKey);
+    chunk.splice(itemIndex, 1);
+    if (chunk.length === 0 && this.chunks.length > 1) this.chunks.splice(chunkIndex, 1);
+    this.cachedItems = null;
   }
 
-  private findIndex(sortKey: string): number {
-    let low = 0;
-    let high = this.sortedItems.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.getSortKey(this.sortedItems[middle] as Item) > sortKey) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+  private findPosition(sortKey: string): { chunk: Item[]; chunkIndex: number; itemIndex: number } {
+    const isBefore = (item: Item | undefined): boolean =>
+      item !== undefined && this.getSortKey(item) > sortKey;
+    const skippedChunkCount = countLeading(this.chunks, (chunk) => isBefore(chunk.at(-1)));
+    const chunkIndex = Math.min(skippedChunkCount, this.chunks.length - 1);
+    const chunk = this.chunks[chunkIndex] as Item[];
+    return { chunk, chunkIndex, itemIndex: countLeading(chunk, isBefore) };
   }
+}
+
+/** A binary search: the values that satisfy `predicate` must come first. */
+function countLeading<Value>(values: Value[], predicate: (value: Value) => boolean): number {
+  let low = 0;
+  let high = values.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (predicate(values[middle] as Value)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

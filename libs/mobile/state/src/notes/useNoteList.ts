@@ -1,8 +1,16 @@
-import { groupNotes, hasTag, type NoteGroups, type TagCount } from '@daykeep/domain/notes';
-import { useMemo } from 'react';
+import {
+  groupNotes,
+  hasTag,
+  type Note,
+  type NoteGroups,
+  type TagCount,
+} from '@daykeep/domain/notes';
+import { useMemo, useState } from 'react';
 import { useRuntime } from '../app';
 import { getRecordSearch, useLiveIndex } from '../search';
 import { useNoteCatalog } from './noteCatalog';
+
+const SEARCH_PAGE_LENGTH = 100;
 
 interface NoteFilter {
   /** From `splitSearchTerms`. */
@@ -16,6 +24,8 @@ interface NoteList {
   /** Null while the notes are being indexed. */
   groups: NoteGroups | null;
   tags: TagCount[];
+  /** Set while a search has more matches than `groups` holds. */
+  loadMore?: () => void;
 }
 
 export function useNoteList({ terms, tag, isSearchActive }: NoteFilter): NoteList {
@@ -26,14 +36,21 @@ export function useNoteList({ terms, tag, isSearchActive }: NoteFilter): NoteLis
     isSearchActive || hasTerms,
   );
   const tags = useMemo(() => catalog?.index.listTags() ?? [], [catalog]);
-  const groups = useMemo(() => {
-    const notes = hasTerms ? search?.index.search(terms) : catalog?.index.listNotes();
-    if (!notes) return null;
-    const taggedNotes = tag === null ? notes : notes.filter((note) => hasTag(note.tags, tag));
-    // Search results keep their ranking.
-    return hasTerms
-      ? { conflicted: [], pinned: [], others: [...taggedNotes] }
-      : groupNotes(taggedNotes);
-  }, [catalog, search, terms, hasTerms, tag]);
-  return { groups, tags };
+  const [page, setPage] = useState({ terms, limit: SEARCH_PAGE_LENGTH });
+  const limit = page.terms === terms ? page.limit : SEARCH_PAGE_LENGTH;
+
+  const list = useMemo(() => {
+    const filterByTag = (notes: readonly Note[]): readonly Note[] =>
+      tag === null ? notes : notes.filter((note) => hasTag(note.tags, tag));
+    if (!hasTerms) return { groups: catalog && groupNotes(filterByTag(catalog.index.listNotes())) };
+    if (!search) return { groups: null };
+
+    // Matches keep their ranking, so they are not grouped. A tag has to filter all of them.
+    const matches = filterByTag(search.index.search(terms, tag === null ? limit + 1 : Infinity));
+    return {
+      groups: { conflicted: [], pinned: [], others: matches.slice(0, limit) },
+      loadMore: matches.length > limit ? () => setPage({ terms, limit: limit * 2 }) : undefined,
+    };
+  }, [catalog, search, terms, hasTerms, tag, limit]);
+  return { ...list, tags };
 }

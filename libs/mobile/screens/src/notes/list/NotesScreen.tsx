@@ -25,16 +25,16 @@ import { TagFilter } from './TagFilter';
 
 const getNoteKey = ({ id }: Note): string => id;
 
-function createSections({ conflicted, pinned, others }: NoteGroups): ListSection<Note>[] {
+function createSections(
+  { conflicted, pinned, others }: NoteGroups,
+  hasMore: boolean,
+): ListSection<Note>[] {
+  const countTitle = hasMore ? 'Best matches' : formatCount(others.length, 'note');
   const isOnlySection = conflicted.length + pinned.length === 0;
   return [
     { key: 'conflicted', title: 'Edited in two places', tone: 'warning', items: conflicted },
     { key: 'pinned', title: 'Pinned', items: pinned },
-    {
-      key: 'others',
-      title: isOnlySection ? formatCount(others.length, 'note') : 'Recent',
-      items: others,
-    },
+    { key: 'others', title: isOnlySection ? countTitle : 'Recent', items: others },
   ];
 }
 
@@ -46,8 +46,11 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode {
   const { input, setInput, terms } = useSearchQuery();
   const [tag, setTag] = useState(route.params?.tag ?? null);
   const [isSearchActive, setSearchActive] = useState(false);
-  const { groups, tags } = useNoteList({ terms, tag, isSearchActive });
-  const sections = useMemo(() => (groups ? createSections(groups) : []), [groups]);
+  const { groups, tags, loadMore } = useNoteList({ terms, tag, isSearchActive });
+  const sections = useMemo(
+    () => (groups ? createSections(groups, Boolean(loadMore)) : []),
+    [groups, loadMore],
+  );
 
   function openNewNote(): void {
     navigation.navigate('NoteEditor', { tags: tag === null ? [] : [tag] });
@@ -93,6 +96,7 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode {
       <SectionListBody
         {...refreshProps}
         sections={sections}
+        onEndReached={loadMore}
         getKey={getNoteKey}
         renderItem={(note) => <NoteRow note={note} terms={terms} />}
         header={

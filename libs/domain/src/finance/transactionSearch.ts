@@ -12,6 +12,7 @@ export interface NoteIndex {
   notes: readonly string[];
   /** Every distinct normalized note, so that one scan can rule out the month. */
   allNotes: string;
+  allAmountsCents: ReadonlySet<number | null>;
 }
 
 export interface SearchContext {
@@ -40,7 +41,9 @@ export function createNoteIndex(transactions: readonly Transaction[]): NoteIndex
     normalizedByNote.set(note, normalizedNote);
     return normalizedNote;
   });
-  return { transactions, notes, allNotes: [...normalizedByNote.values()].join('\n') };
+  const allNotes = [...normalizedByNote.values()].join('\n');
+  const allAmountsCents = new Set(transactions.map(({ amountCents }) => amountCents));
+  return { transactions, notes, allNotes, allAmountsCents };
 }
 
 /** Returns a function that lists one month's matches, in the order of its index. */
@@ -49,12 +52,15 @@ export function createMonthSearch(
   context: SearchContext,
 ): (noteIndex: NoteIndex) => Transaction[] {
   const terms = splitSearchTerms(filter.query ?? '').map((text) => createTerm(text, context));
-  const noteOnlyTerms = terms.filter(
-    (term) => term.rawCategoryIds.size + term.accountIds.length === 0 && term.amountCents === null,
+  const noteOrAmountTerms = terms.filter(
+    (term) => term.rawCategoryIds.size + term.accountIds.length === 0,
   );
   const matchesFields = createFieldMatcher(filter, context.categoryIndex);
-  return ({ transactions, notes, allNotes }) => {
-    if (noteOnlyTerms.some(({ text }) => !allNotes.includes(text))) return [];
+  return ({ transactions, notes, allNotes, allAmountsCents }) => {
+    const canMonthMatch = noteOrAmountTerms.every(
+      ({ text, amountCents }) => allNotes.includes(text) || allAmountsCents.has(amountCents),
+    );
+    if (!canMonthMatch) return [];
     return transactions.filter(
       (transaction, index) =>
         terms.every((term) => matchesTerm(transaction, notes[index] ?? '', term)) &&

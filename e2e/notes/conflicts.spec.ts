@@ -13,8 +13,8 @@ test('keeping both versions gives two ordinary notes on each device', async ({
   await synchronizeDevices(first, second);
   await getButton(second, 'Back to Notes').click();
 
-  await expect(getNoteRow(second, 'Shopping, Bread Pears')).toBeVisible();
-  await expect(getNoteRow(second, 'Shopping \\(copy\\), Bread Apples')).toBeVisible();
+  await expect(getNoteRow(second, 'Shopping, Bread · Pears')).toBeVisible();
+  await expect(getNoteRow(second, 'Shopping \\(copy\\), Bread · Apples')).toBeVisible();
 });
 
 test('keeping the copy from its own screen shows the one remaining note', async ({
@@ -23,7 +23,7 @@ test('keeping the copy from its own screen shows the one remaining note', async 
 }) => {
   const [device] = await createConflict(createDevice, mailbox);
   await getButton(device, 'Back to Notes').click();
-  await getNoteRow(device, 'Shopping, Conflict copy').click();
+  await getNoteRow(device, 'Shopping, Bread · Apples, Conflict copy').click();
   await getButton(device, 'Compare versions').click();
 
   const copyCard = device.page.getByRole('group', { name: 'Conflict copy' });
@@ -31,5 +31,5 @@ test('keeping the copy from its own screen shows the one remaining note', async 
 
   await expect(device.page.getByRole('heading', { name: 'Shopping' })).toBeVisible();
   await getButton(device, 'Back to Notes').click();
-  await expect(getNoteRow(device, 'Shopping')).toHaveText([/Bread Apples/]);
+  await expect(getNoteRow(device, 'Shopping')).toHaveText([/Bread · Apples/]);
 });

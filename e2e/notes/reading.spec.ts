@@ -19,7 +19,7 @@ test('a pinned note is marked in the list', async ({ createDevice }) => {
   await getButton(device, 'Pin').click();
   await getButton(device, 'Back to Notes').click();
 
-  await expect(getNoteRow(device, 'Packing list, Pinned')).toBeVisible();
+  await expect(getNoteRow(device, 'Packing list')).toHaveAccessibleName(/Pinned$/);
 });
 
 test('a deleted note comes back with Undo', async ({ createDevice }) => {

@@ -84,6 +84,8 @@ test('search', async ({ createDevice }) => {
   await captureScreen(device, 'search-empty');
   await searchField.fill('li');
   await captureScreen(device, 'search', { allWidths: true });
+  await searchField.fill('gro');
+  await captureScreen(device, 'search-transactions');
   await searchField.fill('zebra');
   await captureScreen(device, 'search-no-results');
 });

@@ -1,4 +1,4 @@
-import { createNote, getButton, getNoteRow, startInNotes } from '../notes/noteFlows';
+import { createNote, getButton, startInNotes } from '../notes/noteFlows';
 import type { Device } from '../support/Device';
 import { openTab, startApp } from '../support/flows';
 import { expect, test } from '../support/test';
@@ -12,7 +12,7 @@ test('a result from Home opens its record', async ({ createDevice }) => {
   const device = await startApp(createDevice, { includeRecords: true });
   await searchFor(device, 'PASTEIS');
 
-  await getNoteRow(device, 'Food list').click();
+  await device.page.getByRole('button', { name: /^Food list/ }).click();
 
   await expect(device.page.getByRole('heading', { name: 'Food list' })).toBeVisible();
 });
@@ -24,7 +24,7 @@ test('Japanese text is found from More', async ({ createDevice }) => {
 
   await searchFor(device, '東京');
 
-  await expect(getNoteRow(device, 'Trip')).toBeVisible();
+  await expect(device.page.getByRole('button', { name: /^Trip.*東京/ })).toBeVisible();
 });
 
 test('Show all lists every match of one kind', async ({ createDevice }) => {

@@ -52,7 +52,7 @@ describe('setChecklistItem', () => {
 describe('plain text', () => {
   test('a preview has no markup', () => {
     const body = '## Plan\n- [x] **Book** [a flat](https://example.com)\n> snake_case';
-    expect(getNotePreview(body)).toBe('Plan Book a flat snake_case');
+    expect(getNotePreview(body)).toBe('Plan · Book a flat · snake_case');
   });
 
   test('a preview moves to the line of a search match', () => {

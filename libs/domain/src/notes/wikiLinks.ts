@@ -1,4 +1,4 @@
-import type { TextRange } from '../text';
+import { getLineRange, type TextRange } from '../text';
 import { findCodeFences } from './codeFences';
 
 /** Matches `[[Title]]` and `[[Title|label]]`. In a table the separator is written `\|`. */
@@ -29,19 +29,32 @@ export function getLinkLabel(title: string, label: string | undefined): string {
 
 /** Finds the links outside code. */
 export function findWikiLinks(markdown: string): WikiLink[] {
-  if (!markdown.includes('[[')) return [];
+  let offset = markdown.indexOf('[[');
+  if (offset === -1) return [];
   const fences = findCodeFences(markdown);
-  const links: WikiLink[] = [];
+  const linksByLine: WikiLink[][] = [];
   let fenceIndex = 0;
-  for (const match of markdown.matchAll(LINK_OR_LITERAL)) {
-    const [source, title, label] = match;
-    const start = match.index;
+  // Only lines with brackets are matched, because Hermes runs a regular expression slowly.
+  while (offset !== -1) {
+    const { start, end } = getLineRange(markdown, { start: offset, end: offset });
     while ((fences[fenceIndex]?.end ?? Infinity) <= start) fenceIndex++;
     const isInFence = (fences[fenceIndex]?.start ?? Infinity) <= start;
-    if (isInFence || !title?.trim()) continue;
-    links.push({ start, end: start + source.length, title, label: getLinkLabel(title, label) });
+    if (!isInFence) linksByLine.push(findLinksInLine(markdown.slice(start, end), start));
+    offset = markdown.indexOf('[[', end);
   }
-  return links;
+  return linksByLine.flat();
+}
+
+function findLinksInLine(line: string, lineOffset: number): WikiLink[] {
+  const hasLiterals = line.includes('`') || line.includes('\\');
+  const scanStart = hasLiterals ? 0 : line.indexOf('[[');
+  const scannedText = hasLiterals ? line : line.slice(scanStart, line.lastIndexOf(']]') + 2);
+  return [...scannedText.matchAll(LINK_OR_LITERAL)].flatMap((match) => {
+    const [source, title, label] = match;
+    if (!title?.trim()) return [];
+    const start = lineOffset + scanStart + match.index;
+    return { start, end: start + source.length, title, label: getLinkLabel(title, label) };
+  });
 }
 
 export function findLinksTo(markdown: string, title: string): WikiLink[] {

@@ -3,7 +3,7 @@ import { SortedList } from './SortedList';
 import {
   createTextFilters,
   createTextMasks,
-  listNgramHashes,
+  listNgramProbes,
   mayContainNgrams,
   type TextFilters,
 } from './textFilters';
@@ -45,13 +45,13 @@ export class SearchIndex<Item> {
   search(terms: string[], limit = Infinity): Item[] {
     if (terms.length === 0) return [];
     const { characterMask, bigramMask } = createTextMasks(terms);
-    const hashes = terms.flatMap(listNgramHashes);
+    const probes = listNgramProbes(terms);
     const titleMatches: Item[] = [];
     const bodyMatches: Item[] = [];
     for (const entry of this.entries.items) {
       if ((entry.characterMask & characterMask) !== characterMask) continue;
       if ((entry.bigramMask & bigramMask) !== bigramMask) continue;
-      if (entry.ngramFilter !== null && !mayContainNgrams(entry.ngramFilter, hashes)) continue;
+      if (entry.ngramFilter !== null && !mayContainNgrams(entry.ngramFilter, probes)) continue;
       const { item, title, fullText } = entry;
       if (matchesSearchTerms(title, terms)) {
         titleMatches.push(item);

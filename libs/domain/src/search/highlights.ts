@@ -58,13 +58,21 @@ export function getExcerpt(text: string, offset: number): string {
   const skippedLength = isTruncated ? context.indexOf(' ') + 1 : lineStart;
   const start = alignToCodePoint(text, contextStart + skippedLength);
   const passage = text.slice(start, alignToCodePoint(text, start + EXCERPT_LENGTH));
-  return (isTruncated ? '…' : '') + passage.replace(/\s+/g, ' ').trim();
+  return (isTruncated ? '…' : '') + joinLines(passage);
 }
 
 /** Returns the passage around the first match in `text`, or null if no term matches. */
 export function findMatchExcerpt(text: string, terms: string[]): string | null {
   const offset = findFirstMatchOffset(text, terms);
   return offset === null ? null : getExcerpt(text, offset);
+}
+
+/** A dot separates the lines that do not end in punctuation, such as the items of a list. */
+function joinLines(text: string): string {
+  return text
+    .trim()
+    .replace(/([^\s.,:;!?。、])\s*\n/g, '$1 · ')
+    .replace(/\s+/g, ' ');
 }
 
 function mapToSourceRanges(text: string, ranges: TextRange[]): TextRange[] {

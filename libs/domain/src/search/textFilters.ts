@@ -1,11 +1,11 @@
 // Bloom filters that rule out most texts without scanning them. They have false positives, but
 // never false negatives.
 
-const HASH_MULTIPLIER = 0x9e3779b1;
 /** Larger integers are heap-allocated on some engines. */
 const MASK_BIT_COUNT = 28;
 const FULL_MASK = 2 ** MASK_BIT_COUNT - 1;
-const NGRAM_HASH_BIT_COUNT = 12;
+const NGRAM_FILTER_BIT_COUNT = 4096;
+const NGRAM_HASH_BASE = 37;
 
 /** Masks suit texts up to this length, and an n-gram filter suits longer ones. */
 const MAX_SHORT_TEXT_LENGTH = 200;
@@ -40,38 +40,43 @@ export interface TextFilters extends TextMasks {
 export function createTextFilters(text: string): TextFilters {
   if (text.length <= MAX_SHORT_TEXT_LENGTH)
     return { ...createTextMasks([text]), ngramFilter: null };
-  const ngramFilter = text.length <= MAX_FILTERED_TEXT_LENGTH ? createNgramFilter(text) : null;
+  const ngramFilter = text.length <= MAX_FILTERED_TEXT_LENGTH ? createNgramFilter([text]) : null;
   return { characterMask: FULL_MASK, bigramMask: FULL_MASK, ngramFilter };
 }
 
-/** Hashes each run of two and of three code units. */
-export function listNgramHashes(text: string): number[] {
-  const { imul } = Math;
-  const shift = 32 - NGRAM_HASH_BIT_COUNT;
-  const hashes: number[] = [];
-  let bigram = 0;
-  let previousCode = 0;
-  for (let index = 0; index < text.length; index++) {
-    const code = text.charCodeAt(index);
-    if (index >= 2) hashes.push(imul((bigram << 10) ^ code, HASH_MULTIPLIER) >>> shift);
-    bigram = (previousCode << 10) ^ code;
-    if (index >= 1) hashes.push(imul(bigram, HASH_MULTIPLIER) >>> shift);
-    previousCode = code;
-  }
-  return hashes;
+/** The bits that one word of a text's n-gram filter must have. */
+export interface NgramProbe {
+  wordIndex: number;
+  bits: number;
 }
 
-export function mayContainNgrams(filter: Int32Array, hashes: number[]): boolean {
-  for (const hash of hashes) {
-    if (((filter[hash >>> 5] as number) & (1 << (hash & 31))) === 0) return false;
+export function listNgramProbes(terms: string[]): NgramProbe[] {
+  const words = Array.from(createNgramFilter(terms), (bits, wordIndex) => ({ wordIndex, bits }));
+  return words.filter(({ bits }) => bits !== 0);
+}
+
+export function mayContainNgrams(filter: Int32Array, probes: NgramProbe[]): boolean {
+  for (const { wordIndex, bits } of probes) {
+    if (((filter[wordIndex] as number) & bits) !== bits) return false;
   }
   return true;
 }
 
-function createNgramFilter(text: string): Int32Array {
-  const filter = new Int32Array(2 ** NGRAM_HASH_BIT_COUNT / 32);
-  for (const hash of listNgramHashes(text)) {
-    filter[hash >>> 5] = (filter[hash >>> 5] as number) | (1 << (hash & 31));
+/** Sets one bit for each run of two and of three code units. */
+function createNgramFilter(texts: string[]): Int32Array {
+  const filter = new Int32Array(NGRAM_FILTER_BIT_COUNT / 32);
+  const hashMask = NGRAM_FILTER_BIT_COUNT - 1;
+  for (const text of texts) {
+    let previousCode = text.charCodeAt(0);
+    let bigram = 0;
+    for (let index = 1; index < text.length; index++) {
+      const code = text.charCodeAt(index);
+      const trigram = (bigram * NGRAM_HASH_BASE + code) & hashMask;
+      bigram = (previousCode * NGRAM_HASH_BASE + code) & hashMask;
+      previousCode = code;
+      (filter[bigram >> 5] as number) |= 1 << (bigram & 31);
+      if (index > 1) (filter[trigram >> 5] as number) |= 1 << (trigram & 31);
+    }
   }
   return filter;
 }

@@ -1,7 +1,7 @@
 import { toPlainText } from '@daykeep/domain/notes';
-import { Checkbox, sizes, spacing, Text, typography } from '@daykeep/ui';
+import { Checkbox, maxFontScale, sizes, spacing, Text, typography } from '@daykeep/ui';
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MarkdownContext } from './MarkdownContext';
 
 export function ListItem({ marker, children }: { marker: string; children: ReactNode }): ReactNode {
@@ -25,14 +25,19 @@ interface ChecklistItemProps {
 
 export function ChecklistItem(props: ChecklistItemProps): ReactNode {
   const { onChecklistChange } = useContext(MarkdownContext);
+  // The box stays centred on the first line when the text is enlarged.
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const paddingTop = (Math.max(0, fontScale - 1) * typography.body.lineHeight) / 2;
   return (
     <View style={styles.checklistItem}>
-      <Checkbox
-        label={toPlainText(props.source) || 'Empty item'}
-        isChecked={props.isChecked}
-        isDisabled={!onChecklistChange}
-        onChange={(isChecked) => onChecklistChange?.(props.lineIndex, isChecked)}
-      />
+      <View style={{ paddingTop }}>
+        <Checkbox
+          label={toPlainText(props.source) || 'Empty item'}
+          isChecked={props.isChecked}
+          isDisabled={!onChecklistChange}
+          onChange={(isChecked) => onChecklistChange?.(props.lineIndex, isChecked)}
+        />
+      </View>
       <View style={[styles.content, styles.checklistContent]}>{props.children}</View>
     </View>
   );

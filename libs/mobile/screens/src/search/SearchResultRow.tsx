@@ -1,16 +1,15 @@
 import { useRuntime } from '@daykeep/state/app';
-import type { SearchResult } from '@daykeep/state/search';
-import { IconTile, ListRow, Text } from '@daykeep/ui';
+import { IconTile, ListRow } from '@daykeep/ui';
 import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '../navigation/hooks';
 import { openRecord } from '../navigation/openRecord';
-import { describeResult } from './describeResult';
+import { describeResult, type TitledResult } from './describeResult';
 import { HighlightedText } from './HighlightedText';
 import { RESULT_KINDS } from './resultKinds';
 
 interface SearchResultRowProps {
-  result: SearchResult;
+  result: TitledResult;
   terms: string[];
 }
 
@@ -19,7 +18,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   terms,
 }: SearchResultRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { title, subtitle, amount } = describeResult(result, terms, useRuntime().store.getState());
+  const subtitle = describeResult(result, terms, useRuntime().store.getState());
   const { icon, color } = RESULT_KINDS[result.type];
 
   function openResult(): void {
@@ -29,9 +28,8 @@ export const SearchResultRow = memo(function SearchResultRow({
 
   return (
     <ListRow
-      aria-label={[title, subtitle, amount].filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} color={color} />}
-      title={<HighlightedText text={title} terms={terms} numberOfLines={2} />}
+      title={<HighlightedText text={result.record.title} terms={terms} numberOfLines={2} />}
       subtitle={
         subtitle && (
           <HighlightedText
@@ -41,13 +39,6 @@ export const SearchResultRow = memo(function SearchResultRow({
             color="textMuted"
             numberOfLines={2}
           />
-        )
-      }
-      trailing={
-        amount && (
-          <Text weight="medium" isTabular maxFontSizeMultiplier={1.3}>
-            {amount}
-          </Text>
         )
       }
       onPress={openResult}

@@ -13,6 +13,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TransactionRow } from '../finance/transactions/TransactionRow';
 import { useBackAction } from '../navigation/hooks';
 import { RESULT_KINDS } from './resultKinds';
 import { SearchResultRow } from './SearchResultRow';
@@ -56,7 +57,13 @@ export function SearchScreen(): ReactNode {
         key={expandedType}
         sections={sections}
         getKey={getResultKey}
-        renderItem={(result) => <SearchResultRow result={result} terms={terms} />}
+        renderItem={(result) =>
+          result.type === 'transaction' ? (
+            <TransactionRow transaction={result.record} showsDate />
+          ) : (
+            <SearchResultRow result={result} terms={terms} />
+          )
+        }
         footer={hasQuery && !isComplete && <SkeletonRows />}
         empty={hasQuery ? isComplete && <NoResults query={query} /> : <SearchIntroduction />}
       />

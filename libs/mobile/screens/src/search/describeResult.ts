@@ -1,44 +1,22 @@
 import { toLocalDate, toLocalTime } from '@daykeep/domain/dates';
-import {
-  getSignedAmountCents,
-  getTransactionKind,
-  TRANSACTION_KIND_LABELS,
-} from '@daykeep/domain/finance';
 import { formatTags, getNotePreview } from '@daykeep/domain/notes';
-import type { RecordOf } from '@daykeep/domain/records';
 import { findMatchExcerpt, SEARCHABLE_FIELDS } from '@daykeep/domain/search';
 import { formatDueAt } from '@daykeep/domain/tasks';
 import type { AppState } from '@daykeep/state/app';
 import { selectFormatter, selectToday } from '@daykeep/state/environment';
-import { selectCategory } from '@daykeep/state/finance';
 import type { SearchResult } from '@daykeep/state/search';
 
-export interface ResultDescription {
-  title: string;
-  subtitle: string;
-  amount?: string;
-}
-
-export function describeResult(
-  result: SearchResult,
-  terms: string[],
-  state: AppState,
-): ResultDescription {
-  if (result.type === 'transaction') return describeTransaction(result.record, state);
-  return { title: result.record.title, subtitle: joinDetails(listDetails(result, terms, state)) };
-}
+/** Transactions are drawn by their own row. */
+export type TitledResult = Exclude<SearchResult, { type: 'transaction' }>;
 
 type Detail = string | false | null | undefined;
 
-function joinDetails(details: Detail[]): string {
-  return details.filter(Boolean).join(' · ');
+/** Returns the line below a result's title. */
+export function describeResult(result: TitledResult, terms: string[], state: AppState): string {
+  return listDetails(result, terms, state).filter(Boolean).join(' · ');
 }
 
-function listDetails(
-  { type, record }: Exclude<SearchResult, { type: 'transaction' }>,
-  terms: string[],
-  state: AppState,
-): Detail[] {
+function listDetails({ type, record }: TitledResult, terms: string[], state: AppState): Detail[] {
   const formatter = selectFormatter(state);
   const today = selectToday(state);
   switch (type) {
@@ -71,26 +49,4 @@ function listDetails(
     case 'document':
       return [record.locked && 'Locked'];
   }
-}
-
-function describeTransaction(
-  transaction: RecordOf<'transaction'>,
-  state: AppState,
-): ResultDescription {
-  const formatter = selectFormatter(state);
-  const { note, date, type, amountCents, categoryId } = transaction;
-  const categoryName =
-    selectCategory(state, categoryId)?.name ??
-    TRANSACTION_KIND_LABELS[getTransactionKind(transaction)];
-  return {
-    title: note || categoryName,
-    subtitle: joinDetails([
-      formatter.formatRelativeDate(date, selectToday(state)),
-      note && categoryName,
-    ]),
-    amount:
-      type === 'transfer'
-        ? formatter.formatMoney(amountCents)
-        : formatter.formatMoney(getSignedAmountCents(transaction), { showsPlusSign: true }),
-  };
 }

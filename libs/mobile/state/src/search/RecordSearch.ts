@@ -43,7 +43,6 @@ export class RecordSearch {
   private firstBuild: Promise<void> | null = null;
 
   constructor(private readonly source: IndexSource) {
-    // The smallest are built first.
     this.indexes = {
       goal: this.createIndex('goal'),
       habit: this.createIndex('habit'),
@@ -88,11 +87,19 @@ export class RecordSearch {
     return liveIndex;
   }
 
+  /** Notes take the longest, so the other results can appear before them. */
   private async buildIndexes(): Promise<void> {
-    for (const liveIndex of Object.values(this.indexes)) {
+    const { note: noteIndex, ...otherIndexes } = this.indexes;
+    for (const liveIndex of Object.values(otherIndexes)) {
       await liveIndex.build();
       await yieldToEventLoop();
     }
+    await this.indexTransactions();
+    await noteIndex.build();
+    this.status.set({ isComplete: true });
+  }
+
+  private async indexTransactions(): Promise<void> {
     const partitions = selectMonthPartitions(this.source.store.getState());
     await forEachInSlices(partitions, ({ transactions }) => getNoteIndex(transactions));
     this.areTransactionsIndexed = true;
@@ -103,8 +110,7 @@ export class RecordSearch {
   }
 
   private reportChange(): void {
-    // Transactions are indexed last.
-    this.status.set({ isComplete: this.areTransactionsIndexed });
+    this.status.set({ ...this.status.get() });
   }
 }
 

@@ -22,7 +22,7 @@ export const NoteRow = memo(function NoteRow({ note, terms }: NoteRowProps): Rea
   const date = useFormatter().formatRelativeDate(toLocalDate(note.updatedAt), useToday());
   const preview = getNotePreview(note.body, terms);
   const tags = formatTags(note.tags);
-  const status = note.conflictOfId ? 'Conflict copy' : note.pinned && 'Pinned';
+  const marks = [note.conflictOfId && 'Conflict copy', date, tags, note.pinned && 'Pinned'];
 
   const content = (
     <Stack gap="xs" style={styles.content}>
@@ -70,7 +70,7 @@ export const NoteRow = memo(function NoteRow({ note, terms }: NoteRowProps): Rea
       trailingActions={[{ label: 'Delete', icon: Trash, color: 'danger', onPress: deleteNote }]}
     >
       <ListRow
-        aria-label={[note.title, status, preview, date, tags].filter(Boolean).join(', ')}
+        aria-label={[note.title, preview, ...marks].filter(Boolean).join(', ')}
         title={content}
         onPress={() => navigation.push('NoteDetail', { noteId: note.id })}
       />

@@ -29,6 +29,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* safe-area-context reads the insets from this element: a status bar and a home indicator. */
 body > div[style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;

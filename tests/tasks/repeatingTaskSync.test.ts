@@ -52,3 +52,14 @@ test('a late completion does not undo an edit of the next occurrence', async () 
 
   expect(listOpenTasks(second)).toMatchObject([{ title: 'Mist' }]);
 });
+
+test('an Undo on one phone does not end a series that the other phone continues', async () => {
+  const undo = completeTask(first.records, taskId, clock.now());
+  undo();
+  clock.advance(DAY_MS);
+  completeTask(second.records, taskId, clock.now());
+
+  await synchronizePhones();
+
+  expect(listOpenTasks(first)).toMatchObject([{ dueAt: '2027-01-19' }]);
+});

@@ -16,6 +16,8 @@ import { validateRecordFields } from './validateRecordFields';
 
 /** The `updatedAt` of a generated record, so that any edit by the user wins over it. */
 export const EARLIEST_TIME = new Date(0).toISOString();
+/** The `updatedAt` of a withdrawal, so that even a generated version wins over it. */
+const WITHDRAWAL_TIME = new Date(-1).toISOString();
 
 interface RecordRepositoryDependencies {
   store: RecordStore;
@@ -129,6 +131,13 @@ export class RecordRepository {
   remove(type: RecordType, id: string): void {
     const record = this.get(type, id);
     if (record) this.writeVersion(type, id, getRecordFields(record), { isDeleted: true });
+  }
+
+  /** Deletes a generated record that is no longer called for, unless another device generates it. */
+  withdraw(type: RecordType, id: string): void {
+    const record = this.get(type, id);
+    const options = { isDeleted: true, generatedAt: WITHDRAWAL_TIME };
+    if (record) this.writeVersion(type, id, getRecordFields(record), options);
   }
 
   /** Does nothing if the record is live or purged. */

@@ -1,4 +1,4 @@
-import type { RecordRepository } from '@daykeep/core/records';
+import { EARLIEST_TIME, type RecordRepository } from '@daykeep/core/records';
 import {
   createNextOccurrence,
   getNextOccurrenceIdentity,
@@ -10,8 +10,8 @@ import {
 export function addNextOccurrence(records: RecordRepository, task: Task, today: string): void {
   const occurrence = createNextOccurrence(task, today);
   if (!occurrence || findNextOccurrence(records, task)) return;
-  // `generate` declines an id that an earlier Undo deleted.
-  if (!records.generate('task', occurrence)) records.create('task', occurrence);
+  // `generate` would decline an id that an earlier Undo withdrew.
+  records.regenerate('task', occurrence, EARLIEST_TIME);
 }
 
 export function findNextOccurrence(records: RecordRepository, task: Task): Task | undefined {
@@ -33,5 +33,5 @@ export function returnToOccurrence(
   const isNextRemovable = nextTask !== undefined && isUneditedOccurrence(nextTask, task);
   const isLatest = isNextRemovable || !getNextOccurrenceIdentity(task);
   records.update('task', task.id, { ...changes, repeat: isLatest ? task.repeat : undefined });
-  if (isNextRemovable) records.remove('task', nextTask.id);
+  if (isNextRemovable) records.withdraw('task', nextTask.id);
 }

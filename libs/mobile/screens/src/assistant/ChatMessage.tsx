@@ -3,6 +3,7 @@ import { createStyles, IconTile, Inline, Sheet, Stack, Text, Touchable } from '@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MarkdownView } from '../markdown/MarkdownView';
 import { SuggestedTasks } from './SuggestedTasks';
 
 function SentDataLink({ sent }: { sent: NonNullable<AssistantMessage['sent']> }): ReactNode {
@@ -53,7 +54,7 @@ export const ChatMessage = memo(function ChatMessage({
       <IconTile icon={Sparkles} color="accent" />
       <Stack flex={1} gap="none">
         <Stack>
-          <Text selectable>{text}</Text>
+          <MarkdownView source={text} />
           {suggestions.length > 0 && <SuggestedTasks suggestions={suggestions} />}
         </Stack>
         {sent && <SentDataLink sent={sent} />}

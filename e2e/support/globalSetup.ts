@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { appendFileSync } from 'node:fs';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -31,20 +32,26 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
   if (!areServerPackagesInstalled()) throw new Error(MISSING_SERVER_PACKAGES_MESSAGE);
   const databaseUrl = createRunDatabaseUrl();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'daykeep-media-'));
+  await mkdir(path.dirname(SERVER_LOG_PATH), { recursive: true });
+  await writeFile(SERVER_LOG_PATH, '');
   const [preview, api] = await Promise.allSettled([
     startPreview(),
-    startServerProcess(['--import', 'tsx', 'dev/main.ts'], SERVER_DIRECTORY, {
-      API_PORT: '0',
-      DATABASE_URL: databaseUrl,
-      MEDIA_DIRECTORY: mediaDirectory,
-    }),
+    startServerProcess(
+      ['--import', 'tsx', 'dev/main.ts'],
+      SERVER_DIRECTORY,
+      {
+        API_PORT: '0',
+        DATABASE_URL: databaseUrl,
+        MEDIA_DIRECTORY: mediaDirectory,
+      },
+      (text) => appendFileSync(SERVER_LOG_PATH, text),
+    ),
   ]);
 
   const tearDownRun = async (): Promise<void> => {
     if (preview.status === 'fulfilled') await preview.value.stop();
     if (api.status === 'fulfilled') {
-      await mkdir(path.dirname(SERVER_LOG_PATH), { recursive: true });
-      await writeFile(SERVER_LOG_PATH, await api.value.stop());
+      await api.value.stop();
       await dropDatabase(databaseUrl);
     }
     await rm(mediaDirectory, { recursive: true, force: true });
@@ -55,6 +62,12 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
     throw [preview, api].find((result) => result.status === 'rejected')?.reason;
   }
   const [previewUrl, apiUrl] = [preview.value.url, api.value.url];
-  setRunEnvironment({ previewUrl, apiUrl, databaseUrl, mediaDirectory });
+  setRunEnvironment({
+    previewUrl,
+    apiUrl,
+    databaseUrl,
+    mediaDirectory,
+    serverLogPath: SERVER_LOG_PATH,
+  });
   return tearDownRun;
 }

@@ -4,6 +4,8 @@ export interface RunEnvironment {
   apiUrl: string;
   databaseUrl: string;
   mediaDirectory: string;
+  /** Grows while the server runs. */
+  serverLogPath: string;
 }
 
 export function setRunEnvironment(environment: RunEnvironment): void {

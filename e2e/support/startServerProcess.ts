@@ -6,8 +6,7 @@ const URL_PATTERN = /(http:\/\/127\.0\.0\.1:\d+)\D/;
 
 export interface ServerProcess {
   url: string;
-  /** Resolves to everything the process printed. */
-  stop(): Promise<string>;
+  stop(): Promise<void>;
 }
 
 /** Runs Node with `nodeArguments` and resolves when the process prints its loopback URL. */
@@ -15,21 +14,23 @@ export function startServerProcess(
   nodeArguments: string[],
   cwd: string,
   env: NodeJS.ProcessEnv = {},
+  onOutput?: (text: string) => void,
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, nodeArguments, { cwd, env: { ...process.env, ...env } });
   const closed = once(child, 'close');
   process.once('exit', () => child.kill('SIGKILL'));
   let output = '';
 
-  const stop = async (): Promise<string> => {
+  const stop = async (): Promise<void> => {
     child.kill('SIGKILL');
     await closed;
-    return output;
   };
 
   return new Promise((resolve, reject) => {
     const appendOutput = (chunk: Buffer): void => {
-      output += stripVTControlCharacters(chunk.toString());
+      const text = stripVTControlCharacters(chunk.toString());
+      onOutput?.(text);
+      output += text;
       const url = URL_PATTERN.exec(output)?.[1];
       if (url) resolve({ url, stop });
     };

@@ -2,7 +2,7 @@ import { fillField, getButton } from '../entry/entryFlows';
 import { openPasswords, savePassword } from '../passwords/passwordFlows';
 import { openFromMore, startApp } from '../support/flows';
 import { expect, test } from '../support/test';
-import { getRow, unlockVault } from '../vault/vaultFlows';
+import { getRow, goBack, unlockVault } from '../vault/vaultFlows';
 import { captureScreen } from './captureScreen';
 
 test('locked and empty passwords', async ({ createDevice }) => {
@@ -45,7 +45,7 @@ test('passwords with entries', async ({ createDevice }) => {
   await captureScreen(device, 'passwords', { allWidths: true });
   await getRow(device, 'Password check').click();
   await captureScreen(device, 'passwords-check');
-  await device.page.getByRole('button', { name: /Passwords$/ }).click();
+  await goBack(device);
   await fillField(device, 'Search passwords', 'zzz');
   await captureScreen(device, 'passwords-no-results');
   await fillField(device, 'Search passwords', 'north');

@@ -1,7 +1,14 @@
 import { fillField, getButton } from '../entry/entryFlows';
 import { openFromMore, startApp } from '../support/flows';
 import { expect, test } from '../support/test';
-import { addFileDocument, getRow, PDF_FILE, pickFile, unlockVault } from '../vault/vaultFlows';
+import {
+  addFileDocument,
+  getRow,
+  goBack,
+  PDF_FILE,
+  pickFile,
+  unlockVault,
+} from '../vault/vaultFlows';
 import { captureScreen } from './captureScreen';
 
 test('the empty vault and the editor', async ({ createDevice }) => {
@@ -38,7 +45,7 @@ test('documents', async ({ createDevice }) => {
   await openFromMore(device, 'Vault');
   await getRow(device, 'Boiler').click();
   await captureScreen(device, 'vault-text');
-  await device.page.getByRole('button', { name: /Vault$/ }).click();
+  await goBack(device);
   await getRow(device, 'Passport').click();
   await unlockVault(device);
   await captureScreen(device, 'vault-image', { allWidths: true });

@@ -1,11 +1,18 @@
 import { expect, type Locator } from '@playwright/test';
 import type { SelectedFile } from '../../dev/fakes/FakeFilePicker';
 import { TEST_APP_PASSWORD } from '../../dev/testLogins';
-import { fillField, getButton, getHeading } from '../entry/entryFlows';
+import {
+  fillField,
+  finishSetup,
+  getButton,
+  getHeading,
+  startOfflineSetup,
+} from '../entry/entryFlows';
 import type { Device } from '../support/Device';
-import { unlockApp } from '../support/flows';
+import { synchronizeDevices, unlockApp } from '../support/flows';
 
 const DEFAULT_TIMEOUT_MS = 5 * 60_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
 
 export const PDF_FILE: SelectedFile = {
   name: 'Lease.pdf',
@@ -88,4 +95,28 @@ export function listFilePaths({ page }: Device, directory: string): Promise<stri
       ),
     directory,
   );
+}
+
+/** Starts on Welcome and ends on Home. */
+export async function setUpWithBiometrics(device: Device): Promise<void> {
+  await startOfflineSetup(device);
+  await device.page.getByRole('switch', { name: /^Unlock with your/ }).click();
+  await finishSetup(device);
+}
+
+export function goBack({ page }: Device): Promise<void> {
+  return page.getByRole('button', { name: /^Back/ }).click();
+}
+
+/** Waits until the server has every blob, and then every record. */
+export async function waitForUploads(device: Device): Promise<void> {
+  const countQueuedBlobs = (): Promise<number> =>
+    device.page.evaluate(
+      () =>
+        Object.values(window.daykeep.services.keyValueStore.dumpInstances()).flatMap(
+          ({ pendingBlobUploads }) => JSON.parse(pendingBlobUploads ?? '{}').blobKeys ?? [],
+        ).length,
+    );
+  await expect.poll(countQueuedBlobs, { timeout: UPLOAD_TIMEOUT_MS }).toBe(0);
+  await synchronizeDevices(device);
 }

@@ -25,7 +25,7 @@ test('after a cancelled fingerprint prompt, only the correct password shows the 
   await openFromMore(device, 'Passwords');
 
   await expect(getTextField(device, 'App password')).toBeVisible();
-  await expect(getButton(device, 'Unlock with your fingerprint')).toBeVisible();
+  await expect(getButton(device, 'Fingerprint unlock')).toBeVisible();
   await fillField(device, 'App password', 'not the app password');
   await getButton(device, 'Unlock').click();
   await expect(page.getByText('That password isn’t right. Try again.')).toBeVisible();

@@ -46,9 +46,9 @@ test('passwords with entries', async ({ createDevice }) => {
   await getRow(device, 'Password check').click();
   await captureScreen(device, 'passwords-check');
   await goBack(device);
-  await fillField(device, 'Search passwords', 'zzz');
+  await device.page.getByRole('searchbox').fill('zzz');
   await captureScreen(device, 'passwords-no-results');
-  await fillField(device, 'Search passwords', 'north');
+  await device.page.getByRole('searchbox').fill('north');
   await getRow(device, 'Northbank').click();
   await getButton(device, 'Show 1 earlier password').click();
   await captureScreen(device, 'passwords-detail', { allWidths: true });

@@ -1,4 +1,4 @@
-import { fillField, getButton } from '../entry/entryFlows';
+import { getButton } from '../entry/entryFlows';
 import { openFromMore, startApp } from '../support/flows';
 import { expect, test } from '../support/test';
 import {
@@ -30,7 +30,7 @@ test('the vault with documents', async ({ createDevice }) => {
   const device = await startApp(createDevice, { includeRecords: true });
   await openFromMore(device, 'Vault');
   await captureScreen(device, 'vault', { allWidths: true });
-  await fillField(device, 'Search documents', 'visa');
+  await device.page.getByRole('searchbox').fill('visa');
   await captureScreen(device, 'vault-no-results');
   await device.page.getByRole('radio', { name: 'Taxes' }).click();
   await getButton(device, 'Edit folder').click();

@@ -100,7 +100,7 @@ export function listFilePaths({ page }: Device, directory: string): Promise<stri
 /** Starts on Welcome and ends on Home. */
 export async function setUpWithBiometrics(device: Device): Promise<void> {
   await startOfflineSetup(device);
-  await device.page.getByRole('switch', { name: /^Unlock with your/ }).click();
+  await device.page.getByRole('switch', { name: /^(Face|Fingerprint) unlock/ }).click();
   await finishSetup(device);
 }
 

@@ -1,5 +1,6 @@
-import { Inline, Stack, Text } from '@daykeep/ui';
+import { Inline, spacing, Stack, Text } from '@daykeep/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 interface DetailHeadingProps {
   icon: ReactNode;
@@ -10,7 +11,7 @@ interface DetailHeadingProps {
 /** The heading of a document or a password entry. */
 export function DetailHeading({ icon, title, subtitle }: DetailHeadingProps): ReactNode {
   return (
-    <Inline gap="md">
+    <Inline gap="md" style={styles.heading}>
       {icon}
       <Stack gap="none" flex={1}>
         <Text role="heading" variant={title.length > 40 ? 'title' : 'titleLarge'}>
@@ -25,3 +26,5 @@ export function DetailHeading({ icon, title, subtitle }: DetailHeadingProps): Re
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingBottom: spacing.xs } });

@@ -24,23 +24,24 @@ export const DocumentRow = memo(function DocumentRow({
   const warningText = joinLabels(
     document.conflictOfId && 'Conflict copy',
     uploadStatus && describeUpload(uploadStatus),
-    expiry?.isUrgent && expiry.label,
-  );
-  const detailText = joinLabels(
-    folder?.name,
-    describeDocumentType(document),
-    expiry && !expiry.isUrgent && expiry.label,
   );
   return (
     <ListRow
       title={document.title}
       subtitle={
-        <Text variant="caption" color="textMuted" numberOfLines={3}>
-          {warningText !== '' && (
-            <Text variant="caption" color="warning" weight="semibold">{`${warningText} · `}</Text>
+        <>
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
+            {warningText !== '' && (
+              <Text variant="caption" color="warning" weight="semibold">{`${warningText} · `}</Text>
+            )}
+            {joinLabels(folder?.name, describeDocumentType(document))}
+          </Text>
+          {expiry && (
+            <Text variant="caption" color={expiry.isUrgent ? 'warning' : 'textMuted'}>
+              {expiry.label}
+            </Text>
           )}
-          {detailText}
-        </Text>
+        </>
       }
       leading={<DocumentIcon mime={document.mime} />}
       trailing={isLocked && <Icon icon={Lock} color="secure" size={18} label="Locked" />}
@@ -49,6 +50,6 @@ export const DocumentRow = memo(function DocumentRow({
   );
 });
 
-function joinLabels(...labels: (string | false | null | undefined)[]): string {
+function joinLabels(...labels: (string | null | undefined)[]): string {
   return labels.filter(Boolean).join(' · ');
 }

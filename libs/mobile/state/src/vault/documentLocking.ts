@@ -5,14 +5,14 @@ import type { VaultDocument } from '@daykeep/domain/vault';
 import { commitBlob } from './commitBlob';
 import { createContentFields, readDocumentBlob, readDocumentContent } from './documentContent';
 
-/** Locks a document and its conflict copies. Safe to repeat after a failure. */
+/** Locks the conflict copies first, so that a failure never shows a partial lock as complete. */
 export async function lockDocument(
   context: StorageContext,
   documentId: string,
   vaultKey: SecretKey,
 ): Promise<void> {
   const copyIds = listConflictCopyIds(context.database.store, documentId);
-  for (const id of [documentId, ...copyIds]) await lockVersion(context, id, vaultKey);
+  for (const id of [...copyIds, documentId]) await lockVersion(context, id, vaultKey);
 }
 
 export function unlockDocument(

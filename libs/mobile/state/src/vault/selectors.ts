@@ -9,13 +9,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AppState } from '../app/createAppStore';
 import { memoizeByIdentity, selectRecords } from '../records';
 
-/** In the order of their creation, so that a rename never moves a chip. */
+/** Ordered by name. */
 export const selectFolders = createSelector(
   [(state: AppState) => selectRecords(state, 'folder')],
   (folders): Folder[] =>
-    [...folders].sort(
-      (left, right) =>
-        compareText(left.createdAt, right.createdAt) || compareText(left.name, right.name),
+    [...folders].sort((left, right) =>
+      compareText(normalizeSearchText(left.name), normalizeSearchText(right.name)),
     ),
 );
 

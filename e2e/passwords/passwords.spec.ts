@@ -1,5 +1,5 @@
 import { fillField, getButton, getHeading } from '../entry/entryFlows';
-import { openFromMore, openTab, startApp, synchronizeDevices } from '../support/flows';
+import { openFromMore, openTab, startApp } from '../support/flows';
 import { expect, test } from '../support/test';
 import {
   getRow,
@@ -9,7 +9,7 @@ import {
   setUpWithBiometrics,
   unlockVault,
 } from '../vault/vaultFlows';
-import { addPassword, openPasswords, savePassword } from './passwordFlows';
+import { addPassword, createPasswordConflict, openPasswords, savePassword } from './passwordFlows';
 
 test('Home adds a generated password, whose copy clears after 30 s in the background', async ({
   createDevice,
@@ -96,26 +96,12 @@ test('an entry edited on two phones shows a marked copy that can be kept', async
   createDevice,
   mailbox,
 }) => {
-  const first = await startApp(createDevice, { mailbox });
-  const second = await startApp(createDevice, { mailbox });
-  await openPasswords(first);
-  await addPassword(first, { Title: 'Mail', Username: 'sam' });
-  await synchronizeDevices(first, second);
-  await openPasswords(second);
-  for (const [index, device] of [first, second].entries()) {
-    await device.setOffline(true);
-    await getRow(device, 'Mail').click();
-    await getButton(device, 'Edit').click();
-    await savePassword(device, { Username: `sam${index}` });
-    await goBack(device);
-  }
-  for (const device of [first, second]) await device.setOffline(false);
-  await synchronizeDevices(first, second);
+  const device = await createPasswordConflict(createDevice, mailbox);
 
-  await getRow(second, 'Mail Conflict copy').click();
-  await getButton(second, 'Keep this copy').click();
-  await goBack(second);
+  await getRow(device, 'Mail Conflict copy').click();
+  await getButton(device, 'Keep this copy').click();
+  await goBack(device);
 
-  await expect(getRow(second, 'Mail sam0')).toBeVisible();
-  await expect(getRow(second, 'Mail sam1')).toBeVisible();
+  await expect(getRow(device, 'Mail sam0')).toBeVisible();
+  await expect(getRow(device, 'Mail sam1')).toBeVisible();
 });

@@ -1,5 +1,10 @@
 import { fillField, getButton } from '../entry/entryFlows';
-import { openPasswords, savePassword } from '../passwords/passwordFlows';
+import {
+  createPasswordConflict,
+  openPasswords,
+  openPasswordsAfterReset,
+  savePassword,
+} from '../passwords/passwordFlows';
 import { openFromMore, startApp } from '../support/flows';
 import { expect, test } from '../support/test';
 import { getRow, goBack, unlockVault } from '../vault/vaultFlows';
@@ -60,4 +65,20 @@ test('passwords at twice the text size', async ({ createDevice }) => {
   await captureScreen(device, 'passwords-large-text');
   await getRow(device, 'Northbank').click();
   await captureScreen(device, 'passwords-detail-large-text');
+});
+
+test('passwords after a reset', async ({ createDevice }) => {
+  const device = await startApp(createDevice, { includeRecords: true });
+  await openPasswordsAfterReset(device);
+  await expect(getButton(device, 'Recover or delete')).toBeVisible();
+  await captureScreen(device, 'passwords-after-reset');
+  await getButton(device, 'Recover or delete').click();
+  await captureScreen(device, 'passwords-recovery');
+});
+
+test('a conflict copy', async ({ createDevice, mailbox }) => {
+  const device = await createPasswordConflict(createDevice, mailbox);
+  await captureScreen(device, 'passwords-conflict');
+  await getRow(device, 'Mail Conflict copy').click();
+  await captureScreen(device, 'passwords-conflict-detail', { allWidths: true });
 });

@@ -2,7 +2,7 @@ import type { SecretKey } from '@daykeep/core/keys';
 import { recoverRecords, unlockWithBiometrics, type ReplacedKeyRecord } from '@daykeep/core/vault';
 import { useRuntime } from '@daykeep/state/app';
 import { useDeviceSettings, useStoredValue } from '@daykeep/state/device';
-import { useReplacedKeyRecords } from '@daykeep/state/vault';
+import { deleteDocument, useReplacedKeyRecords } from '@daykeep/state/vault';
 import { Banner, Button, EmptyState, FormBody, Screen, Text, useConfirm } from '@daykeep/ui';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
@@ -81,7 +81,11 @@ function RecoveryOptions({ records, currentKey }: RecoveryOptionsProps): ReactNo
     });
     if (!isConfirmed) return;
     await runWrites(
-      database.store.forEachInBatches(records, ({ type, id }) => database.records.remove(type, id)),
+      database.store.forEachInBatches(records, ({ type, id }) =>
+        type === 'document'
+          ? deleteDocument(database.records, id)
+          : database.records.remove(type, id),
+      ),
     );
   }
 

@@ -1,7 +1,7 @@
 import { getBlobPath } from '@daykeep/core/files';
 import type { FileTransfer } from '@daykeep/core/platform';
 import { startRuntime, type Runtime } from '@daykeep/state/app';
-import { addPasswordEntry, loadPasswordList, secretCopied } from '@daykeep/state/passwords';
+import { addPasswordEntry, decryptPasswordEntry, secretCopied } from '@daykeep/state/passwords';
 import { createFileDocument, createTextDocument } from '@daykeep/state/vault';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { setUpTestDevice } from '../../dev/setUpTestDevice';
@@ -69,7 +69,7 @@ test('Redux holds neither the vault key nor anything that it encrypts', async ()
     { locked: true },
     vaultKey,
   );
-  await loadPasswordList(services.crypto, vaultKey, [record]);
+  decryptPasswordEntry(services.crypto, vaultKey, record);
 
   const stateJson = JSON.stringify(runtime.store.getState());
 

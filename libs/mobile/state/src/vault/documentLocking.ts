@@ -1,7 +1,6 @@
 import { reencryptBlob, removeBlobIfUnreferenced, type StorageContext } from '@daykeep/core/files';
 import type { SecretKey } from '@daykeep/core/keys';
 import type { RecordStore } from '@daykeep/core/records';
-import type { VaultDocument } from '@daykeep/domain/vault';
 import { commitBlob } from './commitBlob';
 import { createContentFields, readDocumentBlob, readDocumentContent } from './documentContent';
 

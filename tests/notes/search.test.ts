@@ -81,3 +81,10 @@ test('open tasks rank above done ones', async () => {
     { record: { status: 'done' } },
   ]);
 });
+
+test('never reads a password entry', async () => {
+  const { records, recordSearch, listTypes } = await startSearch();
+  records.create('passwordEntry', { passwordCipher: 'secret' });
+  await recordSearch.build();
+  expect(listTypes('secret')).toEqual([]);
+});

@@ -18,7 +18,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../navigation/hooks';
 import { useCheckHistory, useCurrentStreak, useSetHabitChecked } from './hooks';
 import { TickGrid } from './TickGrid';
-import { useScheduleLabel } from './useWeekdays';
+import { useScheduleLabel } from './useScheduleLabel';
 
 const CHECKBOX_SIZE = 44;
 const CARD_PADDING = 14;

@@ -29,7 +29,7 @@ import { HabitMonth } from './HabitMonth';
 import { HabitStatistics } from './HabitStatistics';
 import { useCheckHistory } from './hooks';
 import { TickGrid } from './TickGrid';
-import { useScheduleLabel } from './useWeekdays';
+import { useScheduleLabel } from './useScheduleLabel';
 
 export function HabitDetailScreen({ route }: ScreenProps<'HabitDetail'>): ReactNode {
   const habit = useRecord('habit', route.params.habitId);

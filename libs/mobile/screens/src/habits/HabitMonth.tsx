@@ -6,7 +6,8 @@ import {
   type CheckHistory,
   type Habit,
 } from '@daykeep/domain/habits';
-import { useFormatter, useToday } from '@daykeep/state/app';
+import { useAppSelector, useFormatter, useToday } from '@daykeep/state/app';
+import { selectWeekdays } from '@daykeep/state/habits';
 import { Card, IconButton, Inline, spacing, Text } from '@daykeep/ui';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -14,13 +15,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH_PERCENT, HabitDayCell } from './HabitDayCell';
 import { useSetHabitChecked } from './hooks';
-import { useWeekdays } from './useWeekdays';
 
 /** A month in which each day up to today can be checked. */
 export function HabitMonth({ habit, history }: { habit: Habit; history: CheckHistory }): ReactNode {
   const today = useToday();
   const { formatDate } = useFormatter();
-  const weekdays = useWeekdays();
+  const weekdays = useAppSelector(selectWeekdays);
   const setChecked = useSetHabitChecked(habit.id);
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addLocalMonths(getLocalMonth(today), monthOffset);

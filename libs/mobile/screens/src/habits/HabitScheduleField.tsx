@@ -1,9 +1,9 @@
 import type { habitSchema } from '@daykeep/domain/habits';
-import { createStyles, Field, Inline, SegmentedControl, Text, Touchable } from '@daykeep/ui';
+import { Field, SegmentedControl } from '@daykeep/ui';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { useWeekdays } from './useWeekdays';
+import { WeekdayPicker } from '../recurrence/WeekdayPicker';
 
 const FREQUENCY_OPTIONS = [
   { value: 'daily', label: 'Daily' },
@@ -16,19 +16,9 @@ interface HabitScheduleFieldProps {
 }
 
 export function HabitScheduleField({ control }: HabitScheduleFieldProps): ReactNode {
-  const styles = useStyles();
-  const weekdays = useWeekdays();
   const frequency = useController({ control, name: 'frequency' }).field;
   const { field, fieldState } = useController({ control, name: 'chosenDays' });
-  const chosenDays = field.value ?? [];
   const hasChosenDays = frequency.value === 'chosenDays';
-
-  function toggleDay(weekdayIndex: number): void {
-    const otherDays = chosenDays.filter((index) => index !== weekdayIndex);
-    const isChosen = chosenDays.includes(weekdayIndex);
-    field.onChange(isChosen ? otherDays : [...otherDays, weekdayIndex].sort());
-  }
-
   return (
     <Field label="Repeat" error={hasChosenDays ? fieldState.error?.message : null}>
       <SegmentedControl
@@ -37,45 +27,7 @@ export function HabitScheduleField({ control }: HabitScheduleFieldProps): ReactN
         value={frequency.value}
         onChange={frequency.onChange}
       />
-      {hasChosenDays && (
-        <Inline role="group" aria-label="Days" gap="xs">
-          {weekdays.map(({ index, name, initial }) => {
-            const isChosen = chosenDays.includes(index);
-            return (
-              <Touchable
-                key={index}
-                role="checkbox"
-                aria-label={name}
-                aria-checked={isChosen}
-                onPress={() => toggleDay(index)}
-                style={[styles.day, isChosen && styles.chosenDay]}
-              >
-                <Text
-                  variant="small"
-                  weight="semibold"
-                  color={isChosen ? 'onPrimary' : 'text'}
-                  maxFontSizeMultiplier={1.3}
-                  numberOfLines={1}
-                >
-                  {initial}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </Inline>
-      )}
+      {hasChosenDays && <WeekdayPicker value={field.value ?? []} onChange={field.onChange} />}
     </Field>
   );
 }
-
-const useStyles = createStyles(({ colors, radii }) => ({
-  day: {
-    flex: 1,
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.chip,
-    backgroundColor: colors.fill,
-  },
-  chosenDay: { backgroundColor: colors.primary },
-}));

@@ -1,2 +1,3 @@
 export * from './selectors';
+export * from './selectWeekdays';
 export * from './setHabitChecked';

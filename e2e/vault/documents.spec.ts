@@ -149,3 +149,18 @@ test('a shared copy is removed when its document is closed', async ({ createDevi
 
   await expect.poll(() => listFilePaths(device, '/temporary')).toEqual([]);
 });
+
+test('search finds no password entry, and a locked document that it finds asks first', async ({
+  createDevice,
+}) => {
+  const device = await startApp(createDevice, { includeRecords: true });
+  await getButton(device, 'Search').click();
+  const searchBox = device.page.getByRole('searchbox');
+  await searchBox.fill('Streamly');
+  await expect(device.page.getByRole('heading', { name: /^(No|Nothing) / })).toBeVisible();
+
+  await searchBox.fill('Lease agreement');
+  await getRow(device, 'Lease agreement').click();
+
+  await expect(getHeading(device, 'Document is locked')).toBeVisible();
+});

@@ -20,10 +20,7 @@ export const PDF_FILE: SelectedFile = {
   content: '%PDF-1.1 the terms of the lease',
 };
 
-/** Finds a list row by the start of its name. */
-export function getRow({ page }: Device, title: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) });
-}
+export { getButtonByPrefix as getRow } from '../settings/flows';
 
 export function getTextField({ page }: Device, label: string): Locator {
   return page.getByRole('textbox', { name: label, exact: true });

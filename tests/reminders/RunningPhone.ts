@@ -33,7 +33,7 @@ export function runBackgroundWork(): Promise<void> {
 export class RunningPhone {
   private constructor(
     readonly services: FakeServices,
-    private readonly runtime: Runtime,
+    private runtime: Runtime,
   ) {}
 
   static async start(overrides: Partial<FakeServices> = {}): Promise<RunningPhone> {
@@ -46,6 +46,14 @@ export class RunningPhone {
     );
     await runBackgroundWork();
     return new RunningPhone(services, runtime);
+  }
+
+  async restart(): Promise<void> {
+    const { device, database } = this.runtime;
+    this.runtime.stop();
+    this.runtime = await startRuntime(this.services, device, database.instanceId);
+    runtimes.push(this.runtime);
+    await runBackgroundWork();
   }
 
   get records(): RecordRepository {

@@ -210,3 +210,14 @@ describe('a snoozed reminder', () => {
     expect(await phone.listFireTimes()).toEqual([]);
   });
 });
+
+test('a launch sets the alarms again, which a force stop may have dropped', async () => {
+  const phone = await RunningPhone.start();
+  phone.records.create('task', TASK);
+  await runBackgroundWork();
+  const schedule = jest.spyOn(phone.services.notificationScheduler, 'schedule');
+
+  await phone.restart();
+
+  expect(schedule.mock.calls.map(([{ title }]) => title)).toEqual(['Call the bank']);
+});

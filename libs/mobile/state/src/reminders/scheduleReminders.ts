@@ -12,6 +12,7 @@ import type { SagaIterator } from 'redux-saga';
 import { call } from 'redux-saga/effects';
 import type { Runtime } from '../app/Runtime';
 import { selectFormatter, selectLocale } from '../environment';
+import { memoizeByIdentity } from '../records';
 import type { RemindersState } from './ReminderSource';
 import { findReminderSource } from './reminderSources';
 
@@ -20,6 +21,11 @@ export const MAX_SCHEDULED_COUNT = 48;
 
 /** Android can deliver an inexact alarm this late. */
 const DELIVERY_DELAY_MS = 60 * MINUTE_MS;
+
+/** A force stop on Android drops the alarms but not their ids, so each launch sets them again. */
+const getIdsScheduledSinceLaunch = memoizeByIdentity<RecordRepository, Set<string>>(
+  () => new Set(),
+);
 
 function createScheduledNotification(
   records: RecordRepository,
@@ -72,8 +78,12 @@ export function* scheduleReminders(
 
   const expectedIds = new Set([...awaitedIds, ...notifications.map(({ id }) => id)]);
   yield call(() => scheduler.cancel(scheduledIds.filter((id) => !expectedIds.has(id))));
+  const idsScheduledSinceLaunch = getIdsScheduledSinceLaunch(database.records);
   for (const notification of notifications) {
-    if (scheduledIds.includes(notification.id) || notification.fireAt <= clock.now()) continue;
+    const { id, fireAt } = notification;
+    const isScheduled = scheduledIds.includes(id) && idsScheduledSinceLaunch.has(id);
+    if (isScheduled || fireAt <= clock.now()) continue;
     yield call(() => scheduler.schedule(notification));
+    idsScheduledSinceLaunch.add(id);
   }
 }

@@ -1,6 +1,6 @@
 import { startRuntime, type Runtime } from '@daykeep/state/app';
-import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
-import { setUpTestDevice } from '../../dev/setUpTestDevice';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { setUpTestDevice } from '../setUpTestDevice';
 
 const runtimes: Runtime[] = [];
 

@@ -140,3 +140,24 @@ test('an app that stays open purges a record 30 days after its deletion', async 
 
   expect(store.getEntry(id)?.isPurged).toBe(true);
 });
+
+test.each([
+  [29, true],
+  [31, false],
+])('%i days after a habit is deleted, its checks exist: %s', async (dayCount, isExpectedLive) => {
+  const { records } = runtime.database;
+  const habit = records.create('habit', {
+    title: 'Read',
+    frequency: 'daily',
+    icon: 'star',
+    color: 'blue',
+  });
+  const check = records.create('habitCheck', { habitId: habit.id, date: '2027-01-12' });
+  records.remove('habit', habit.id);
+  await listRequestsWithin(400);
+
+  services.clock.advance(dayCount * DAY_MS);
+  await listRequestsWithin(2000);
+
+  expect(records.get('habitCheck', check.id) !== undefined).toBe(isExpectedLive);
+});

@@ -1,6 +1,6 @@
 import { groupNotes } from '@daykeep/domain/notes';
 import { getLiveNoteCatalog, keepCopyAsNote, replaceOriginalWithCopy } from '@daykeep/state/notes';
-import { startTestRuntime } from './startTestRuntime';
+import { startTestRuntime } from '../../dev/testing/startTestRuntime';
 
 async function createConflict() {
   const runtime = await startTestRuntime();

@@ -1,7 +1,7 @@
 import { getLiveNoteCatalog, NoteEditSession } from '@daykeep/state/notes';
 import { selectRecords } from '@daykeep/state/records';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { startTestRuntime } from './startTestRuntime';
+import { startTestRuntime } from '../../dev/testing/startTestRuntime';
 
 async function openEditor(body = 'Trams') {
   const services = createFakeServices();

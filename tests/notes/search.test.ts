@@ -1,5 +1,5 @@
 import { getRecordSearch } from '@daykeep/state/search';
-import { startTestRuntime } from './startTestRuntime';
+import { startTestRuntime } from '../../dev/testing/startTestRuntime';
 
 async function startSearch() {
   const runtime = await startTestRuntime();

@@ -1,18 +1,11 @@
-import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { setUpTestDevice } from '../../../../../dev/setUpTestDevice';
-import { startRuntime } from '../app';
+import { startTestRuntime } from '../../../../../dev/testing/startTestRuntime';
 import { selectDayFacts } from './selectDayFacts';
 
 let runtime;
 
 beforeEach(async () => {
-  const services = createFakeServices();
-  const { device, database } = await setUpTestDevice(services);
-  runtime = await startRuntime(services, device, database.instanceId);
-  await runtime.recordsLoaded;
+  runtime = await startTestRuntime();
 });
-
-afterEach(() => runtime.stop());
 
 const getFacts = () => selectDayFacts(runtime.store.getState());
 

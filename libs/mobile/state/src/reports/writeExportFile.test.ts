@@ -1,8 +1,6 @@
 import { getPresetRange, unescapeCsvCell } from '@daykeep/domain/exports';
 import Papa from 'papaparse';
-import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { setUpTestDevice } from '../../../../../dev/setUpTestDevice';
-import { startRuntime } from '../app';
+import { startTestRuntime } from '../../../../../dev/testing/startTestRuntime';
 import { writeExportFile } from './writeExportFile';
 
 let runtime;
@@ -10,16 +8,11 @@ let records;
 let expense;
 
 beforeEach(async () => {
-  const services = createFakeServices();
-  const { device, database } = await setUpTestDevice(services);
-  runtime = await startRuntime(services, device, database.instanceId);
-  await runtime.recordsLoaded;
+  runtime = await startTestRuntime();
   records = runtime.database.records;
   const accountId = records.create('account', { name: 'Everyday', openingBalanceCents: 0 }).id;
   expense = { accountId, type: 'expense', amountCents: 1230, date: '2027-01-05' };
 });
-
-afterEach(() => runtime.stop());
 
 async function exportText(scope, format = 'csv') {
   const range = getPresetRange('thisMonth', '2027-01-12');

@@ -14,6 +14,7 @@ import { enrollBiometrics, type Device } from '../device';
 import { isKeyBundleAuthentic, signKeyBundle, type KeyBundle, type OwnerKeys } from '../keys';
 import type { PlatformServices } from '../platform';
 import { EARLIEST_TIME, type RecordEntry } from '../records';
+import { throwIfAborted } from '../scheduling';
 import { createRecordRekeyer, type RecordRekeyer } from './createRecordRekeyer';
 
 /** `database` has no account and is fully loaded. */
@@ -122,7 +123,11 @@ async function copyAndActivate(
     target.store.writeEntry({
       type,
       record,
-      pending: { baseVersionId: null, baseUpdatedAt: null },
+      pending: {
+        baseVersionId: null,
+        baseUpdatedAt: null,
+        isFromBackup: entry.pending?.isFromBackup,
+      },
     });
   }
 
@@ -144,9 +149,4 @@ async function copyAndActivate(
   copyFeatureSettings(source, target);
   device.settings.update({ activeInstanceId: target.instanceId });
   source.storage.close();
-}
-
-/** React Native's `AbortSignal` has no method for this. */
-function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error('joinAccount was aborted');
 }

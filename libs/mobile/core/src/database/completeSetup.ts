@@ -1,7 +1,7 @@
 import type { Device, TimeoutMin } from '../device';
 import { createPinHash, type KeyBundle, type SecretKey } from '../keys';
 import type { PlatformServices } from '../platform';
-import { createLocalDatabase } from './LocalDatabase';
+import { createLocalDatabase, type LocalDatabase } from './LocalDatabase';
 import { storeSignIn, type SignIn } from './signIn';
 
 export interface SetupChoices {
@@ -13,16 +13,19 @@ export interface SetupChoices {
   signIn: SignIn | null;
   /** False when the keys came from the account, whose profile arrives by sync. */
   areKeysNew: boolean;
+  /** An inactive database with `bundle`, filled from a backup, to activate in place of a new one. */
+  restoredDatabase?: LocalDatabase;
 }
 
 /** Creates the first database. The last write activates it, so an interruption leaves no trace. */
 export async function completeSetup(
   services: PlatformServices,
   device: Device,
-  { pin, timeoutMin, bundle, syncKey, signIn, areKeysNew }: SetupChoices,
+  { pin, timeoutMin, bundle, syncKey, signIn, areKeysNew, restoredDatabase }: SetupChoices,
 ): Promise<void> {
   const pinHash = await createPinHash(services.crypto, pin);
-  const database = await createLocalDatabase(services, device, bundle, syncKey);
+  const database =
+    restoredDatabase ?? (await createLocalDatabase(services, device, bundle, syncKey));
   if (signIn) await storeSignIn(database, signIn);
   if (areKeysNew) {
     database.records.create('profile', { currency: services.locale.getSettings().currencyCode });

@@ -174,7 +174,7 @@ export class RecordRepository {
   }
 }
 
-function getPendingStateAfterEdit(previousEntry: RecordEntry | undefined): PendingState {
+export function getPendingStateAfterEdit(previousEntry: RecordEntry | undefined): PendingState {
   if (!previousEntry) return { baseVersionId: null, baseUpdatedAt: null };
   const { record, pending } = previousEntry;
   if (!pending) return { baseVersionId: record.versionId, baseUpdatedAt: record.updatedAt };

@@ -11,6 +11,8 @@ export interface PendingState {
   sentRecord?: AnyRecord;
   /** The version was acknowledged before the server's database was restored. */
   isResend?: true;
+  /** The version came from a backup. It wins over a delete, and yields to a later live version. */
+  isFromBackup?: true;
 }
 
 /** A record and its sync state: the unit of one atomic storage write. */

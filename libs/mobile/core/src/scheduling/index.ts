@@ -1,1 +1,2 @@
 export * from './forEachInSlices';
+export * from './throwIfAborted';

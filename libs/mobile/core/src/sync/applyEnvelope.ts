@@ -1,4 +1,5 @@
 import type { StoredEnvelope } from '@daykeep/api-client';
+import type { RecordEntry } from '../records';
 import type { SyncContext } from './SyncContext';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
@@ -6,10 +7,31 @@ const UNREADABLE_KEY_PREFIX = 'unreadable/';
 /** Stores a version from the server, unless the record has edits that still await a push. */
 export function applyEnvelope(context: SyncContext, envelope: StoredEnvelope): void {
   const localEntry = context.store.getEntry(envelope.id);
+  if (localEntry?.pending?.isFromBackup)
+    return reconcileBackupVersion(context, localEntry, envelope);
   if (localEntry?.pending) return;
   const isKnownVersion = localEntry?.record.versionId === envelope.versionId;
   if (isKnownVersion && (envelope.ciphertext !== null || localEntry.isPurged)) return;
   storeEnvelope(context, envelope);
+}
+
+/** Applies a backup's merge rules to a server version that the device lacked during the restore. */
+export function reconcileBackupVersion(
+  context: SyncContext,
+  { type, record }: RecordEntry,
+  envelope: StoredEnvelope,
+): void {
+  const { store, crypto } = context;
+  const pending = { baseVersionId: envelope.versionId, baseUpdatedAt: envelope.updatedAt };
+  if (envelope.updatedAt < record.updatedAt) {
+    store.writeEntry({ type, record, pending: { ...pending, isFromBackup: true } });
+  } else if (envelope.deletedAt) {
+    const updatedAt = new Date(Date.parse(envelope.updatedAt) + 1).toISOString();
+    const revivedRecord = { ...record, updatedAt, versionId: crypto.createUuid() };
+    store.writeEntry({ type, record: revivedRecord, pending });
+  } else if (!storeEnvelope(context, envelope)) {
+    store.writeEntry({ type, record });
+  }
 }
 
 /** Replaces the local record. An unreadable envelope is kept aside and false is returned. */

@@ -1,7 +1,7 @@
 import type { PushEnvelope, PushResponse } from '@daykeep/api-client';
 import type { AnyRecord } from '@daykeep/domain/records';
 import type { PendingState } from '../records';
-import { storeEnvelope } from './applyEnvelope';
+import { reconcileBackupVersion, storeEnvelope } from './applyEnvelope';
 import type { SyncContext } from './SyncContext';
 
 export type PushResult = PushResponse['results'][number];
@@ -28,6 +28,8 @@ export function applyPushResult(
     store.writeEntry({ type, record, pending: isCurrentVersion ? undefined : nextState });
   } else if (result.status === 'superseded') {
     if (!isCurrentVersion) store.writeEntry({ type, record, pending: unsentState });
+    else if (entry.pending.isFromBackup && result.storedRecord.deletedAt)
+      reconcileBackupVersion(context, entry, result.storedRecord);
     else if (!storeEnvelope(context, result.storedRecord)) store.writeEntry({ type, record });
   } else if (result.reason === 'clock_ahead') {
     const restampedRecord = restampRecord(context, record, unsentState, serverTime);

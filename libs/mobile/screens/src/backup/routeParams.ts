@@ -1,3 +1,5 @@
 export type BackupRouteParams = {
   Backup: undefined;
+  CreateBackup: undefined;
+  RestoreBackup: undefined;
 };

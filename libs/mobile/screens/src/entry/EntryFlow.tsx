@@ -2,12 +2,13 @@ import type { SignIn } from '@daykeep/core/database';
 import { useState, type ReactNode } from 'react';
 import { SignInFlow } from '../signIn/SignInFlow';
 import { PrivacyStatement } from './PrivacyStatement';
+import { RestoreSetupFlow } from './setup/RestoreSetupFlow';
 import { SetupFlow } from './setup/SetupFlow';
 import { StepScreen } from './StepScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 type EntryStep =
-  { name: 'welcome' | 'privacy' | 'signIn' } | { name: 'setup'; signIn: SignIn | null };
+  { name: 'welcome' | 'privacy' | 'signIn' | 'restore' } | { name: 'setup'; signIn: SignIn | null };
 
 /** Everything before the first database exists. Completing setup unmounts it. */
 export function EntryFlow(): ReactNode {
@@ -21,6 +22,7 @@ export function EntryFlow(): ReactNode {
         <WelcomeScreen
           onSignIn={() => setStep({ name: 'signIn' })}
           onUseOffline={() => startSetup(null)}
+          onRestore={() => setStep({ name: 'restore' })}
           onOpenPrivacy={() => setStep({ name: 'privacy' })}
         />
       );
@@ -38,6 +40,8 @@ export function EntryFlow(): ReactNode {
           onUseOffline={() => startSetup(null)}
         />
       );
+    case 'restore':
+      return <RestoreSetupFlow onCancel={showWelcome} />;
     case 'setup':
       return <SetupFlow initialSignIn={step.signIn} onCancel={showWelcome} />;
   }

@@ -10,12 +10,14 @@ import { PRIVACY_SUMMARY } from './PrivacyStatement';
 interface WelcomeScreenProps {
   onSignIn: () => void;
   onUseOffline: () => void;
+  onRestore: () => void;
   onOpenPrivacy: () => void;
 }
 
 export function WelcomeScreen({
   onSignIn,
   onUseOffline,
+  onRestore,
   onOpenPrivacy,
 }: WelcomeScreenProps): ReactNode {
   return (
@@ -24,6 +26,7 @@ export function WelcomeScreen({
         <>
           <Button label="Sign in with email" onPress={onSignIn} />
           <Button label="Use offline only" variant="secondary" onPress={onUseOffline} />
+          <Button label="Restore from a backup" variant="text" size="small" onPress={onRestore} />
           <Touchable onPress={onOpenPrivacy} style={styles.privacy}>
             <Text variant="caption" color="textMuted" align="center">
               {PRIVACY_SUMMARY}{' '}

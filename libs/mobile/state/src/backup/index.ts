@@ -1,0 +1,2 @@
+export * from './backupJobs';
+export * from './backupStatus';

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { Device } from '../support/Device';
 
 export async function saveEditor({ page }: Device): Promise<void> {
-  const saveButton = page.getByRole('button', { name: 'Save', exact: true });
+  const saveButton = page.getByRole('button', { name: /^Save (habit|goal|entry)$/ });
   await saveButton.click();
   await expect(saveButton).toBeHidden();
 }

@@ -15,7 +15,7 @@ test('a target of 0 gets an inline message', async ({ createDevice }) => {
   await openGoalEditor(device, 'Run');
   await device.page.getByRole('textbox', { name: 'Target' }).fill('0');
 
-  await device.page.getByRole('button', { name: 'Save' }).click();
+  await device.page.getByRole('button', { name: 'Save goal' }).click();
 
   await expect(device.page.getByText('The target must be more than 0.')).toBeVisible();
 });

@@ -33,7 +33,7 @@ test('a habit on chosen days needs a day, and rests on the others', async ({ cre
   await page.getByRole('button', { name: 'Add habit' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Swim');
   await page.getByRole('tab', { name: 'Choose days' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save habit' }).click();
   await expect(page.getByText('Choose at least one day.')).toBeVisible();
 
   await page.getByRole('checkbox', { name: 'Friday' }).click();

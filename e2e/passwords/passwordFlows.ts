@@ -20,8 +20,8 @@ export async function openPasswords(device: Device): Promise<void> {
 /** Fills the open editor by label, and saves. */
 export async function savePassword(device: Device, fields: Record<string, string>): Promise<void> {
   for (const [label, text] of Object.entries(fields)) await fillField(device, label, text);
-  await getButton(device, 'Save').click();
-  await expect(getButton(device, 'Save')).toBeHidden();
+  await getButton(device, 'Save password').click();
+  await expect(getButton(device, 'Save password')).toBeHidden();
 }
 
 /** Starts and ends on the unlocked list. */

@@ -16,7 +16,7 @@ test('habits, empty and with long text', async ({ createDevice }) => {
   await captureScreen(device, 'habits-empty');
   await addFirstHabit(device, LONG_TITLE, '06:30');
   await pressButton(device, 'Add goal');
-  await pressButton(device, 'Save');
+  await pressButton(device, 'Save goal');
   await captureScreen(device, 'goal-editor-validation');
   await device.page.getByRole('textbox', { name: 'Name' }).fill(LONG_TITLE);
   await device.page.getByRole('textbox', { name: 'Target' }).fill('1000000');
@@ -41,7 +41,7 @@ for (const textScale of [1, 2]) {
     await captureScreen(device, `habit-detail${suffix}`, captureOptions);
     await pressButton(device, 'Edit');
     await device.page.getByRole('tab', { name: 'Choose days' }).click();
-    await pressButton(device, 'Save');
+    await pressButton(device, 'Save habit');
     await captureScreen(device, `habit-editor${suffix}`);
   });
 

@@ -27,7 +27,7 @@ test('the password editor', async ({ createDevice }) => {
   await getButton(device, 'New password').click();
   await fillField(device, 'Password', 'summer2026');
   await fillField(device, 'One-time code key', '123456');
-  await getButton(device, 'Save').click();
+  await getButton(device, 'Save password').click();
   await captureScreen(device, 'passwords-editor-errors');
   await getButton(device, 'Generate a password').click();
   await captureScreen(device, 'passwords-generator', { allWidths: true });

@@ -18,11 +18,11 @@ test('the empty vault and the editor', async ({ createDevice }) => {
   await getButton(device, 'New document').click();
   await device.queuePickFailure('permissionDenied');
   await getButton(device, 'Camera').click();
-  await getButton(device, 'Save').click();
+  await getButton(device, 'Save document').click();
   await captureScreen(device, 'vault-editor-errors');
   await pickFile(device, PDF_FILE);
   await device.page.getByRole('switch', { name: /^Locked/ }).click();
-  await getButton(device, 'Save').click();
+  await getButton(device, 'Save document').click();
   await captureScreen(device, 'vault-editor-lock');
 });
 

@@ -59,7 +59,7 @@ test('a locked text is edited within one unlock', async ({ createDevice }) => {
   await getButton(device, 'Edit').click();
   await expect(getTextField(device, 'Text')).toHaveValue('12-34-56');
   await fillField(device, 'Text', '65-43-21');
-  await getButton(device, 'Save').click();
+  await getButton(device, 'Save document').click();
 
   await expect(getButton(device, 'Share')).toBeVisible();
   await expect(device.page.getByText('65-43-21')).toBeVisible();
@@ -129,7 +129,7 @@ test('a full disk shows an error, and the same draft saves once there is space',
   await expect(getButton(device, 'Remove file')).toBeVisible();
   await device.setDiskFull(true);
 
-  await getButton(device, 'Save').click();
+  await getButton(device, 'Save document').click();
 
   await expect(device.page.getByText('Couldn’t save. Free up some space')).toBeVisible();
   await device.setDiskFull(false);

@@ -58,7 +58,7 @@ export async function pickFile(device: Device, file: SelectedFile): Promise<void
 /** Starts in the editor and ends in the Vault. */
 export async function saveDocument(device: Device, { locked = false } = {}): Promise<void> {
   if (locked) await device.page.getByRole('switch', { name: /^Locked/ }).click();
-  await getButton(device, 'Save').click();
+  await getButton(device, 'Save document').click();
   if (locked) await unlockVault(device, 'Lock document');
   await expect(getHeading(device, 'Vault')).toBeVisible();
 }

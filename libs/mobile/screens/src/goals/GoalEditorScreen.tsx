@@ -6,16 +6,16 @@ import {
 } from '@daykeep/domain/goals';
 import { useFormatter, useRecordRepository, useRuntime } from '@daykeep/state/app';
 import { saveGoal } from '@daykeep/state/goals';
-import { ColorPicker, FormBody, HeaderButton, RowGroup, Screen } from '@daykeep/ui';
+import { ColorPicker, FormBody, RowGroup } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DateTimeRow } from '../common/DateTimeRow';
+import { EditorScreen } from '../common/EditorScreen';
 import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
-import { useWriteAndClose } from '../finance/parts/useWriteAndClose';
-import { useAppNavigation } from '../navigation/hooks';
+import { useWriteAndClose } from '../common/useWriteAndClose';
 import type { ScreenProps } from '../navigation/RouteTable';
 import { GoalTrackingFields } from './GoalTrackingFields';
 
@@ -41,7 +41,6 @@ function createFormValues(goal: Goal | undefined, decimalSeparator: string): Goa
 }
 
 function GoalEditor({ loadedGoal }: { loadedGoal: Goal | undefined }): ReactNode {
-  const navigation = useAppNavigation();
   const { database, store } = useRuntime();
   const attemptWrite = useAttemptWrite();
   const { decimalSeparator } = useFormatter();
@@ -56,16 +55,13 @@ function GoalEditor({ loadedGoal }: { loadedGoal: Goal | undefined }): ReactNode
 
   const submitGoal = handleSubmit((draft) => {
     const write = (): unknown => saveGoal(database.records, store.getState(), draft, loadedGoal);
-    writeAndClose(() => attemptWrite(write));
+    return writeAndClose(() => attemptWrite(write));
   });
 
   return (
-    <Screen
-      header={{
-        title: loadedGoal ? 'Edit goal' : 'New goal',
-        onCancel: () => navigation.goBack(),
-        actions: <HeaderButton label="Save" onPress={submitGoal} />,
-      }}
+    <EditorScreen
+      title={loadedGoal ? 'Edit goal' : 'New goal'}
+      saveAction={{ label: 'Save goal', onPress: submitGoal }}
     >
       <FormBody>
         <FormTextField
@@ -88,6 +84,6 @@ function GoalEditor({ loadedGoal }: { loadedGoal: Goal | undefined }): ReactNode
         </RowGroup>
         <ColorPicker label="Colour" value={color.value} onChange={color.onChange} />
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -5,17 +5,17 @@ import {
   type GoalEntry,
 } from '@daykeep/domain/goals';
 import { useFormatter, useRecord, useRecordRepository, useToday } from '@daykeep/state/app';
-import { Button, Field, FormBody, RowGroup, Screen, SegmentedControl } from '@daykeep/ui';
+import { Field, FormBody, RowGroup, SegmentedControl } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DateTimeRow } from '../common/DateTimeRow';
+import { EditorScreen } from '../common/EditorScreen';
 import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
 import { useDeleteWithUndo } from '../common/useUndoableWrite';
-import { useWriteAndClose } from '../finance/parts/useWriteAndClose';
-import { useAppNavigation } from '../navigation/hooks';
+import { useWriteAndClose } from '../common/useWriteAndClose';
 import type { ScreenProps } from '../navigation/RouteTable';
 
 /** The decimal keypad of iOS has no minus key. */
@@ -39,7 +39,6 @@ interface GoalEntryEditorProps {
 }
 
 function GoalEntryEditor({ goal, loadedEntry }: GoalEntryEditorProps): ReactNode {
-  const navigation = useAppNavigation();
   const records = useRecordRepository();
   const attemptWrite = useAttemptWrite();
   const deleteWithUndo = useDeleteWithUndo();
@@ -62,20 +61,20 @@ function GoalEntryEditor({ goal, loadedEntry }: GoalEntryEditorProps): ReactNode
       loadedEntry
         ? records.saveEdits('goalEntry', loadedEntry, fields)
         : records.create('goalEntry', { ...fields, goalId: goal.id });
-    writeAndClose(() => attemptWrite(write));
+    return writeAndClose(() => attemptWrite(write));
   });
 
-  function deleteEntry(entryId: string): void {
-    writeAndClose(() => deleteWithUndo('goalEntry', entryId, 'Entry deleted'));
-  }
+  const deleteAction = loadedEntry && {
+    label: 'Delete entry',
+    onPress: () =>
+      writeAndClose(() => deleteWithUndo('goalEntry', loadedEntry.id, 'Entry deleted')),
+  };
 
   return (
-    <Screen
-      header={{
-        title: loadedEntry ? 'Edit entry' : 'Log progress',
-        onCancel: () => navigation.goBack(),
-      }}
-      footer={<Button label="Save" onPress={saveEntry} />}
+    <EditorScreen
+      title={loadedEntry ? 'Edit entry' : 'Log progress'}
+      saveAction={{ label: 'Save entry', onPress: saveEntry }}
+      deleteAction={deleteAction}
     >
       <FormBody>
         <SegmentedControl
@@ -103,15 +102,7 @@ function GoalEntryEditor({ goal, loadedEntry }: GoalEntryEditorProps): ReactNode
             />
           </RowGroup>
         </Field>
-        {loadedEntry && (
-          <Button
-            label="Delete entry"
-            variant="text"
-            color="danger"
-            onPress={() => deleteEntry(loadedEntry.id)}
-          />
-        )}
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -2,24 +2,16 @@ import { habitSchema, type Habit } from '@daykeep/domain/habits';
 import { COLOR_NAMES, type RecordInput } from '@daykeep/domain/records';
 import { useAppSelector, useRecordRepository } from '@daykeep/state/app';
 import { selectRecordCount } from '@daykeep/state/records';
-import {
-  ColorPicker,
-  FormBody,
-  HeaderButton,
-  IconPicker,
-  RowGroup,
-  Screen,
-  type CatalogIconName,
-} from '@daykeep/ui';
+import { ColorPicker, FormBody, IconPicker, RowGroup, type CatalogIconName } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DateTimeRow } from '../common/DateTimeRow';
+import { EditorScreen } from '../common/EditorScreen';
 import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
-import { useWriteAndClose } from '../finance/parts/useWriteAndClose';
-import { useAppNavigation } from '../navigation/hooks';
+import { useWriteAndClose } from '../common/useWriteAndClose';
 import type { ScreenProps } from '../navigation/RouteTable';
 import { HabitScheduleField } from './HabitScheduleField';
 
@@ -56,7 +48,6 @@ export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>): ReactN
 }
 
 function HabitEditor({ loadedHabit }: { loadedHabit: Habit | undefined }): ReactNode {
-  const navigation = useAppNavigation();
   const records = useRecordRepository();
   const attemptWrite = useAttemptWrite();
   const habitCount = useAppSelector((state) => selectRecordCount(state, 'habit'));
@@ -83,16 +74,13 @@ function HabitEditor({ loadedHabit }: { loadedHabit: Habit | undefined }): React
       loadedHabit
         ? records.saveEdits('habit', loadedHabit, fields)
         : records.create('habit', fields);
-    writeAndClose(() => attemptWrite(write));
+    return writeAndClose(() => attemptWrite(write));
   });
 
   return (
-    <Screen
-      header={{
-        title: loadedHabit ? 'Edit habit' : 'New habit',
-        onCancel: () => navigation.goBack(),
-        actions: <HeaderButton label="Save" onPress={saveHabit} />,
-      }}
+    <EditorScreen
+      title={loadedHabit ? 'Edit habit' : 'New habit'}
+      saveAction={{ label: 'Save habit', onPress: saveHabit }}
     >
       <FormBody>
         <FormTextField
@@ -122,6 +110,6 @@ function HabitEditor({ loadedHabit }: { loadedHabit: Habit | undefined }): React
           onChange={icon.onChange}
         />
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

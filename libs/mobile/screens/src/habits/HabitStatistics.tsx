@@ -12,8 +12,8 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
+import { StatisticTile } from '../common/StatisticTile';
 import { useCurrentStreak } from './hooks';
-import { StatisticTile } from './StatisticTile';
 
 const RECENT_DAY_COUNT = 30;
 

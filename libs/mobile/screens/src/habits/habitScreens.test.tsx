@@ -20,7 +20,7 @@ test('a double tap on Save creates one habit', async () => {
   await renderApp();
   fireEvent.press(screen.getByRole('button', { name: 'Add habit' }));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Walk');
-  const saveButton = screen.getByRole('button', { name: 'Save' });
+  const saveButton = screen.getByRole('button', { name: 'Save habit' });
 
   await act(async () => {
     fireEvent.press(saveButton);

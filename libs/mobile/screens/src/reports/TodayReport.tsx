@@ -25,7 +25,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { BarChartCard } from '../common/BarChartCard';
-import { StatisticTile } from '../habits/StatisticTile';
+import { StatisticTile } from '../common/StatisticTile';
 import { useHabitsToday } from '../habits/useHabitsToday';
 import { openTab, useAppNavigation } from '../navigation/hooks';
 import { TaskRow } from '../tasks/TaskRow';

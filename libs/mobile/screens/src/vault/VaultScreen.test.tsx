@@ -40,7 +40,7 @@ test('an expiry date from the picker is listed with the document', async () => {
   fireEvent.changeText(await screen.findByLabelText('Date picker'), '2027-09-01');
   if (Platform.OS === 'ios') await pressControl('Done');
 
-  await pressControl('Save');
+  await pressControl('Save document');
 
   expect(await screen.findByText(/^Expires .*2027$/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });

@@ -4,15 +4,14 @@ import {
   type EventFormValues,
   type EventTarget,
 } from '@daykeep/domain/calendar';
-import { Button, ColorPicker, FormBody, Screen } from '@daykeep/ui';
+import { ColorPicker, FormBody } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { EditorScreen } from '../../common/EditorScreen';
 import { FormTextField } from '../../common/FormTextField';
-import { useDiscardGuard } from '../../common/useDiscardGuard';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useDeleteEvent } from '../useDeleteEvent';
 import { EventRepeatFields } from './EventRepeatFields';
 import { EventTimeFields } from './EventTimeFields';
@@ -26,7 +25,6 @@ export interface EventFormProps {
 }
 
 export function EventForm({ target, timeZone, initialValues }: EventFormProps): ReactNode {
-  const navigation = useAppNavigation();
   const [schema] = useState(() =>
     createEventFormSchema(Boolean(target && getEditedSeries(target))),
   );
@@ -34,24 +32,20 @@ export function EventForm({ target, timeZone, initialValues }: EventFormProps): 
     defaultValues: initialValues,
     resolver: zodResolver(schema),
   });
-  const closeEditor = useDiscardGuard(formState.isDirty);
+  const writeAndClose = useWriteAndClose(formState.isDirty);
   const saveEvent = useSaveEvent(target, timeZone);
   const deleteEvent = useDeleteEvent();
-  const isWriting = useRef(false);
-
-  /** Ignores a second tap while the first is pending, and after it has succeeded. */
-  async function writeAndClose(write: () => Promise<boolean>): Promise<void> {
-    if (isWriting.current) return;
-    isWriting.current = true;
-    if (await write()) closeEditor();
-    else isWriting.current = false;
-  }
 
   const submitForm = handleSubmit((values) => writeAndClose(() => saveEvent(values)));
+  const deleteAction = target && {
+    label: 'Delete event',
+    onPress: () => writeAndClose(() => deleteEvent(target)),
+  };
   return (
-    <Screen
-      header={{ title: target ? 'Edit event' : 'New event', onCancel: () => navigation.goBack() }}
-      footer={<Button label="Save event" onPress={submitForm} />}
+    <EditorScreen
+      title={target ? 'Edit event' : 'New event'}
+      saveAction={{ label: 'Save event', onPress: submitForm }}
+      deleteAction={deleteAction}
     >
       <FormBody>
         <FormTextField
@@ -96,16 +90,7 @@ export function EventForm({ target, timeZone, initialValues }: EventFormProps): 
           )}
         />
         <FormTextField control={control} name="notes" label="Notes" multiline />
-        {target && (
-          <Button
-            label="Delete event"
-            icon={Trash}
-            variant="text"
-            color="danger"
-            onPress={() => writeAndClose(() => deleteEvent(target))}
-          />
-        )}
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -1,12 +1,12 @@
 import type { Account } from '@daykeep/domain/finance';
 import { useRecordRepository } from '@daykeep/state/app';
-import { Button, FormBody, Screen } from '@daykeep/ui';
+import { FormBody } from '@daykeep/ui';
 import { useState, type ReactNode } from 'react';
+import { EditorScreen } from '../../common/EditorScreen';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
-import { useWriteAndClose } from '../parts/useWriteAndClose';
 import { AccountFields, useAccountForm } from './AccountFields';
 
 export function AccountEditorScreen({ route }: ScreenProps<'AccountEditor'>): ReactNode {
@@ -17,7 +17,6 @@ export function AccountEditorScreen({ route }: ScreenProps<'AccountEditor'>): Re
 }
 
 function AccountEditor({ account }: { account: Account | undefined }): ReactNode {
-  const navigation = useAppNavigation();
   const records = useRecordRepository();
   const attemptWrite = useAttemptWrite();
   const form = useAccountForm(account);
@@ -32,13 +31,13 @@ function AccountEditor({ account }: { account: Account | undefined }): ReactNode
   );
 
   return (
-    <Screen
-      header={{ title: account ? 'Edit account' : 'New account', onCancel: navigation.goBack }}
-      footer={<Button label="Save account" onPress={saveAccount} />}
+    <EditorScreen
+      title={account ? 'Edit account' : 'New account'}
+      saveAction={{ label: 'Save account', onPress: saveAccount }}
     >
       <FormBody>
         <AccountFields form={form} onSubmit={() => void saveAccount()} />
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

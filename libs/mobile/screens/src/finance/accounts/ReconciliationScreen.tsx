@@ -2,18 +2,18 @@ import { getAdjustmentFields } from '@daykeep/domain/finance';
 import { createAmountTextSchema, parseAmountCents, signedCentsSchema } from '@daykeep/domain/money';
 import { useAppSelector, useFormatter, useRecordRepository, useToday } from '@daykeep/state/app';
 import { selectAccountBalanceOnDate } from '@daykeep/state/finance';
-import { Banner, Button, FormBody, Screen, useSnackbar } from '@daykeep/ui';
+import { Banner, FormBody, useSnackbar } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { EditorScreen } from '../../common/EditorScreen';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useUndoableWrite } from '../../common/useUndoableWrite';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { FormAmountField } from '../parts/AmountField';
 import { BalanceCard } from '../parts/BalanceCard';
-import { useWriteAndClose } from '../parts/useWriteAndClose';
 
 export function ReconciliationScreen({ route }: ScreenProps<'AccountReconciliation'>): ReactNode {
   const { accountId } = route.params;
@@ -33,7 +33,6 @@ function Reconciliation({
   accountId: string;
   balanceCents: number;
 }): ReactNode {
-  const navigation = useAppNavigation();
   const records = useRecordRepository();
   const today = useToday();
   const { decimalSeparator, formatMoney } = useFormatter();
@@ -68,11 +67,12 @@ function Reconciliation({
     writeAndClose(() => recordDifference(bankBalance)),
   );
   return (
-    <Screen
-      header={{ title: 'Reconcile', onCancel: navigation.goBack }}
-      footer={
-        <Button label={differenceCents === 0 ? 'Done' : 'Record the difference'} onPress={submit} />
-      }
+    <EditorScreen
+      title="Reconcile"
+      saveAction={{
+        label: differenceCents === 0 ? 'Done' : 'Record the difference',
+        onPress: submit,
+      }}
     >
       <FormBody>
         <BalanceCard label="Balance in Daykeep today" balanceCents={balanceCents} />
@@ -94,6 +94,6 @@ function Reconciliation({
           />
         ) : null}
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -3,23 +3,22 @@ import { budgetLimitSchema, budgetSchema, findBudget } from '@daykeep/domain/fin
 import { createAmountTextSchema, formatAmountInput } from '@daykeep/domain/money';
 import { useAppSelector, useFormatter, useRecordRepository, useRuntime } from '@daykeep/state/app';
 import { selectMonthSummary, setBudget } from '@daykeep/state/finance';
-import { Button, Field, FormBody, RowGroup, Screen } from '@daykeep/ui';
+import { Field, FormBody, RowGroup } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { EditorScreen } from '../../common/EditorScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useUndoableWrite } from '../../common/useUndoableWrite';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { CategoryPickerRow } from '../categories/CategoryPickerRow';
 import { FormAmountField } from '../parts/AmountField';
 import { Figure } from '../parts/Figure';
-import { useWriteAndClose } from '../parts/useWriteAndClose';
 
 export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>): ReactNode {
   const { month } = route.params;
-  const navigation = useAppNavigation();
   const { store } = useRuntime();
   const records = useRecordRepository();
   const attemptWrite = useAttemptWrite();
@@ -56,13 +55,15 @@ export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>): Reac
   const saveBudget = handleSubmit(({ categoryId, limit }) =>
     writeAndClose(() => attemptWrite(() => writeLimit(categoryId, limit))),
   );
+  const deleteAction = budget && {
+    label: 'Remove budget',
+    onPress: () => writeAndClose(() => removeBudget(budget.category.id, budget.limitCents)),
+  };
   return (
-    <Screen
-      header={{
-        title: budget ? `${budget.category.name} budget` : 'New budget',
-        onCancel: navigation.goBack,
-      }}
-      footer={<Button label="Save budget" onPress={saveBudget} />}
+    <EditorScreen
+      title={budget ? `${budget.category.name} budget` : 'New budget'}
+      saveAction={{ label: 'Save budget', onPress: saveBudget }}
+      deleteAction={deleteAction}
     >
       <FormBody>
         {!budget && (
@@ -82,16 +83,8 @@ export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>): Reac
           onSubmitEditing={() => void saveBudget()}
         />
         <PreviousSpending month={addLocalMonths(month, -1)} categoryId={field.value} />
-        {budget && (
-          <Button
-            label="Remove budget"
-            variant="text"
-            color="danger"
-            onPress={() => writeAndClose(() => removeBudget(budget.category.id, budget.limitCents))}
-          />
-        )}
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -6,18 +6,19 @@ import {
 } from '@daykeep/domain/finance';
 import { useAppSelector, useRecordRepository, useRuntime } from '@daykeep/state/app';
 import { saveCategoryEdits, selectCategory, selectCategoryIndex } from '@daykeep/state/finance';
-import { Button, ColorPicker, FormBody, IconPicker, Screen } from '@daykeep/ui';
+import { ColorPicker, FormBody, IconPicker } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { EditorScreen } from '../../common/EditorScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
-import { useWriteAndClose } from '../parts/useWriteAndClose';
-import { CategoryActions } from './CategoryActions';
+import { MergeCategoryRow } from './MergeCategoryRow';
+import { useDeleteCategory } from './useDeleteCategory';
 
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): ReactNode {
   const { store } = useRuntime();
@@ -27,10 +28,10 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>): 
 }
 
 function CategoryEditor({ category }: { category: Category | undefined }): ReactNode {
-  const navigation = useAppNavigation();
   const { store } = useRuntime();
   const records = useRecordRepository();
   const attemptWrite = useAttemptWrite();
+  const deleteCategory = useDeleteCategory();
   const index = useAppSelector(selectCategoryIndex);
   const { shape } = categorySchema;
   const uniqueNameSchema = shape.name.refine(
@@ -59,11 +60,16 @@ function CategoryEditor({ category }: { category: Category | undefined }): React
       ),
     ),
   );
+  const deleteAction = category && {
+    label: 'Delete category',
+    onPress: () => writeAndClose(() => deleteCategory(category)),
+  };
 
   return (
-    <Screen
-      header={{ title: category ? 'Edit category' : 'New category', onCancel: navigation.goBack }}
-      footer={<Button label="Save category" onPress={saveCategory} />}
+    <EditorScreen
+      title={category ? 'Edit category' : 'New category'}
+      saveAction={{ label: 'Save category', onPress: saveCategory }}
+      deleteAction={deleteAction}
     >
       <FormBody>
         <FormTextField
@@ -73,8 +79,8 @@ function CategoryEditor({ category }: { category: Category | undefined }): React
           autoFocus={!category}
           returnKeyType="done"
         />
-        {category && <CategoryActions category={category} writeAndClose={writeAndClose} />}
-        <ColorPicker label="Color" value={colorField.value} onChange={colorField.onChange} />
+        {category && <MergeCategoryRow category={category} writeAndClose={writeAndClose} />}
+        <ColorPicker label="Colour" value={colorField.value} onChange={colorField.onChange} />
         <IconPicker
           label="Icon"
           value={iconField.value}
@@ -82,6 +88,6 @@ function CategoryEditor({ category }: { category: Category | undefined }): React
           onChange={iconField.onChange}
         />
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

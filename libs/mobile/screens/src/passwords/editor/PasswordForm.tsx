@@ -2,22 +2,15 @@ import type { SecretKey } from '@daykeep/core/keys';
 import { passwordFieldsSchema, type PasswordFields } from '@daykeep/domain/passwords';
 import { useRuntime } from '@daykeep/state/app';
 import { addPasswordEntry, savePasswordEdits, type DecryptedEntry } from '@daykeep/state/passwords';
-import {
-  Button,
-  FormBody,
-  IconButton,
-  Screen,
-  Stack,
-  useSnackbar,
-  type TextFieldProps,
-} from '@daykeep/ui';
+import { FormBody, IconButton, Stack, useSnackbar, type TextFieldProps } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Dices from 'lucide-react-native/icons/dices';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { EditorScreen } from '../../common/EditorScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
-import { useDiscardGuard } from '../../common/useDiscardGuard';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useAppNavigation } from '../../navigation/hooks';
 import { VaultGate } from '../../unlock/VaultGate';
 import { StrengthMeter } from './StrengthMeter';
@@ -51,23 +44,18 @@ export function PasswordForm({ loadedEntry }: { loadedEntry: DecryptedEntry | nu
     resolver: zodResolver(passwordFieldsSchema),
     defaultValues: loadedEntry?.content ?? EMPTY_FIELDS,
   });
-  const closeEditor = useDiscardGuard(formState.isDirty);
-  const isSaved = useRef(false);
+  const writeAndClose = useWriteAndClose(formState.isDirty);
   const { openGenerator, generatorSheet } = useGeneratorSheet((password) =>
     setValue('password', password, { shouldDirty: true, shouldValidate: true }),
   );
   const [title, username, password = ''] = watch(['title', 'username', 'password']);
 
-  function saveEntry(vaultKey: SecretKey, fields: PasswordFields): void {
-    if (isSaved.current) return;
-    isSaved.current = attemptWrite(() =>
-      loadedEntry
-        ? savePasswordEdits(database, vaultKey, loadedEntry, fields)
-        : addPasswordEntry(database, vaultKey, fields),
-    );
-    if (!isSaved.current) return;
-    if (!loadedEntry) showSnackbar({ message: 'Password saved' });
-    closeEditor();
+  function writeEntry(vaultKey: SecretKey, fields: PasswordFields): boolean {
+    return attemptWrite(() => {
+      if (loadedEntry) return savePasswordEdits(database, vaultKey, loadedEntry, fields);
+      addPasswordEntry(database, vaultKey, fields);
+      showSnackbar({ message: 'Password saved' });
+    });
   }
 
   function getNextKeyProps(nextName: keyof PasswordFields): Partial<TextFieldProps> {
@@ -85,11 +73,12 @@ export function PasswordForm({ loadedEntry }: { loadedEntry: DecryptedEntry | nu
   return (
     <VaultGate scope="passwords" header={header}>
       {(vaultKey) => (
-        <Screen
-          header={header}
-          footer={
-            <Button label="Save" onPress={handleSubmit((fields) => saveEntry(vaultKey, fields))} />
-          }
+        <EditorScreen
+          title={header.title}
+          saveAction={{
+            label: 'Save password',
+            onPress: handleSubmit((fields) => writeAndClose(() => writeEntry(vaultKey, fields))),
+          }}
         >
           <FormBody>
             <FormTextField
@@ -152,7 +141,7 @@ export function PasswordForm({ loadedEntry }: { loadedEntry: DecryptedEntry | nu
             />
           </FormBody>
           {generatorSheet}
-        </Screen>
+        </EditorScreen>
       )}
     </VaultGate>
   );

@@ -7,16 +7,15 @@ import {
 } from '@daykeep/domain/tasks';
 import { useRecordRepository } from '@daykeep/state/app';
 import { createTask, saveTask } from '@daykeep/state/tasks';
-import { Button, FormBody, IconButton, Screen, sizes } from '@daykeep/ui';
+import { FormBody, sizes } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { EditorScreen } from '../../common/EditorScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
-import { useDiscardGuard } from '../../common/useDiscardGuard';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useDeleteTask } from '../useDeleteTask';
 import { useSeriesScope } from '../useSeriesScope';
 import { ChecklistField } from './ChecklistField';
@@ -30,16 +29,14 @@ interface TaskFormProps {
 }
 
 export function TaskForm({ loadedTask, initialDraft }: TaskFormProps): ReactNode {
-  const navigation = useAppNavigation();
   const { clock } = usePlatformServices();
   const records = useRecordRepository();
   const attemptWrite = useAttemptWrite();
   const requestScope = useSeriesScope();
   const deleteTask = useDeleteTask();
-  const isSubmitted = useRef(false);
   const form = useForm({ resolver: zodResolver(taskDraftSchema), defaultValues: initialDraft });
   const hasTextFromAddBar = !loadedTask && initialDraft.title !== '';
-  const closeEditor = useDiscardGuard(form.formState.isDirty || hasTextFromAddBar);
+  const writeAndClose = useWriteAndClose(form.formState.isDirty || hasTextFromAddBar);
 
   async function writeDraft(draft: TaskDraft): Promise<boolean> {
     if (!loadedTask) return attemptWrite(() => createTask(records, draft, clock.now()));
@@ -48,31 +45,16 @@ export function TaskForm({ loadedTask, initialDraft }: TaskFormProps): ReactNode
     return attemptWrite(() => saveTask(records, loadedTask, draft, { scope, now: clock.now() }));
   }
 
-  /** Ignores a second tap while `write` runs or after it has succeeded. */
-  async function writeAndClose(write: () => Promise<boolean>): Promise<void> {
-    if (isSubmitted.current) return;
-    isSubmitted.current = true;
-    if (await write()) closeEditor();
-    else isSubmitted.current = false;
-  }
-
   const submitForm = form.handleSubmit((draft) => writeAndClose(() => writeDraft(draft)));
-  const deleteButton = loadedTask && (
-    <IconButton
-      icon={Trash2}
-      color="danger"
-      label="Delete task"
-      onPress={() => writeAndClose(() => deleteTask(loadedTask))}
-    />
-  );
+  const deleteAction = loadedTask && {
+    label: 'Delete task',
+    onPress: () => writeAndClose(() => deleteTask(loadedTask)),
+  };
   return (
-    <Screen
-      header={{
-        title: loadedTask ? 'Edit task' : 'New task',
-        onCancel: () => navigation.goBack(),
-        actions: deleteButton,
-      }}
-      footer={<Button label="Save task" onPress={submitForm} />}
+    <EditorScreen
+      title={loadedTask ? 'Edit task' : 'New task'}
+      saveAction={{ label: 'Save task', onPress: submitForm }}
+      deleteAction={deleteAction}
     >
       <FormBody>
         <FormTextField
@@ -100,7 +82,7 @@ export function TaskForm({ loadedTask, initialDraft }: TaskFormProps): ReactNode
           <ClassificationFields />
         </FormProvider>
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }
 

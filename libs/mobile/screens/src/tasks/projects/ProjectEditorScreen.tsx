@@ -1,14 +1,14 @@
 import { projectSchema, suggestProjectColor, type Project } from '@daykeep/domain/tasks';
 import { useRecordRepository, useRecords } from '@daykeep/state/app';
-import { Button, ColorPicker, FormBody, Screen } from '@daykeep/ui';
+import { ColorPicker, FormBody } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { EditorScreen } from '../../common/EditorScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
-import { useDiscardGuard } from '../../common/useDiscardGuard';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
 
 const projectFormSchema = projectSchema.pick({ name: true, color: true });
@@ -24,11 +24,9 @@ export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): Re
 }
 
 function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }): ReactNode {
-  const navigation = useAppNavigation();
   const records = useRecordRepository();
   const projects = useRecords('project');
   const attemptWrite = useAttemptWrite();
-  const isSaved = useRef(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(projectFormSchema),
     defaultValues: {
@@ -36,24 +34,20 @@ function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }):
       color: loadedProject?.color ?? suggestProjectColor(projects),
     },
   });
-  const closeEditor = useDiscardGuard(formState.isDirty);
+  const writeAndClose = useWriteAndClose(formState.isDirty);
 
   const saveProject = handleSubmit((fields) => {
-    isSaved.current ||= attemptWrite(() =>
+    const write = (): unknown =>
       loadedProject
         ? records.saveEdits('project', loadedProject, fields)
-        : records.create('project', fields),
-    );
-    if (isSaved.current) closeEditor();
+        : records.create('project', fields);
+    return writeAndClose(() => attemptWrite(write));
   });
 
   return (
-    <Screen
-      header={{
-        title: loadedProject ? 'Edit project' : 'New project',
-        onCancel: () => navigation.goBack(),
-      }}
-      footer={<Button label="Save project" onPress={saveProject} />}
+    <EditorScreen
+      title={loadedProject ? 'Edit project' : 'New project'}
+      saveAction={{ label: 'Save project', onPress: saveProject }}
     >
       <FormBody>
         <FormTextField
@@ -73,6 +67,6 @@ function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }):
           )}
         />
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -6,14 +6,14 @@ import {
 } from '@daykeep/domain/vault';
 import { useRecord, useRuntime } from '@daykeep/state/app';
 import { createFileDocument, createTextDocument, saveDocumentEdits } from '@daykeep/state/vault';
-import { Banner, Button, FormBody, Screen } from '@daykeep/ui';
+import { Banner, FormBody } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { EditorScreen } from '../../common/EditorScreen';
 import { FormTextField } from '../../common/FormTextField';
-import { useDiscardGuard } from '../../common/useDiscardGuard';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useVaultKeyRequest } from '../../unlock/useVaultKeyRequest';
 import { DocumentGate } from '../DocumentGate';
 import { getFileErrorMessage } from '../fileErrorMessages';
@@ -35,7 +35,6 @@ export function DocumentForm({
   initialFolderId,
 }: DocumentFormProps): ReactNode {
   const runtime = useRuntime();
-  const navigation = useAppNavigation();
   const currentDocument = useRecord('document', loadedDocument?.id) ?? loadedDocument;
   const { requestVaultKey, unlockSheet } = useVaultKeyRequest(
     `document/${loadedDocument?.id ?? 'new'}`,
@@ -58,9 +57,8 @@ export function DocumentForm({
     setValue('folderId', folder.id, { shouldDirty: true }),
   );
   const { file } = selection;
-  const closeEditor = useDiscardGuard(formState.isDirty || file !== null);
+  const writeAndClose = useWriteAndClose(formState.isDirty || file !== null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const isSaveStarted = useRef(false);
 
   /** Resolves to false when the user declines to unlock. */
   async function writeDocument(values: DocumentFormValues): Promise<boolean> {
@@ -73,8 +71,7 @@ export function DocumentForm({
     return true;
   }
 
-  const saveDocument = handleSubmit(async (values) => {
-    if (isSaveStarted.current) return;
+  const saveDocument = handleSubmit((values) => {
     if (!loadedDocument && !file && !values.text.trim()) {
       return setError(
         'text',
@@ -82,28 +79,24 @@ export function DocumentForm({
         { shouldFocus: true },
       );
     }
-    isSaveStarted.current = true;
     setErrorMessage(null);
-    try {
-      if (await writeDocument(values)) return navigation.isFocused() && closeEditor();
-    } catch (error) {
-      setErrorMessage(getFileErrorMessage(error));
-    }
-    isSaveStarted.current = false;
+    return writeAndClose(() =>
+      writeDocument(values).catch((error: unknown) => {
+        setErrorMessage(getFileErrorMessage(error));
+        return false;
+      }),
+    );
   });
 
   const editorScreen = (
-    <Screen
-      header={{
-        title: loadedDocument ? 'Edit document' : 'New document',
-        onCancel: navigation.goBack,
+    <EditorScreen
+      title={loadedDocument ? 'Edit document' : 'New document'}
+      saveAction={{
+        label: 'Save document',
+        isLoading: formState.isSubmitting,
+        onPress: saveDocument,
       }}
-      footer={
-        <>
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
-          <Button label="Save" isLoading={formState.isSubmitting} onPress={saveDocument} />
-        </>
-      }
+      footer={errorMessage && <Banner tone="error" message={errorMessage} />}
     >
       <FormBody>
         <FormTextField control={control} name="title" label="Title" autoFocus={!loadedDocument} />
@@ -115,7 +108,7 @@ export function DocumentForm({
       </FormBody>
       {folderSheet}
       {unlockSheet}
-    </Screen>
+    </EditorScreen>
   );
   if (!currentDocument) return editorScreen;
   return <DocumentGate document={currentDocument}>{() => editorScreen}</DocumentGate>;

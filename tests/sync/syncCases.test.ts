@@ -219,3 +219,24 @@ test('a batch that the server finds too large is sent in parts', async () => {
 
   expect(phone.database.store.getPendingCount()).toBe(0);
 });
+
+test('a losing edit survives a lost reply followed by a server restore', async () => {
+  const { phones, server, clock } = await setUpPhones();
+  const [loser, winner] = phones;
+  const { id } = loser.records.create('note', { title: 'Trip', body: 'Pack' });
+  await synchronizeInOrder(...phones);
+  const backup = server.createBackup();
+  loser.records.update('note', id, { body: 'Pack boots' });
+  clock.advance(1000);
+  winner.records.update('note', id, { body: 'Pack maps' });
+  await winner.synchronize();
+  await synchronizeAndLoseReply(loser);
+  await loser
+    .synchronize({ pullRecords: () => Promise.reject(new Error('offline')) })
+    .catch(() => {});
+
+  server.restoreBackup(backup);
+  await synchronizeInOrder(loser, winner);
+
+  expect(listValues(winner, 'note', 'body')).toEqual(['Pack boots', 'Pack maps']);
+});

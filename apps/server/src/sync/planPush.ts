@@ -85,7 +85,8 @@ function planRecord(plan: PushPlan, context: PushContext, pushed: PushEnvelope):
 
   const isWinner = resolution.kind === 'pushedWins';
   const { versionToCopy } = resolution;
-  const copy = versionToCopy && !findRecord(versionToCopy.versionId) ? versionToCopy : undefined;
+  const existingCopy = versionToCopy && findRecord(versionToCopy.versionId);
+  const copy = existingCopy ? undefined : versionToCopy;
 
   const isStoredLive = pushed.deletedAt === null && (isWinner || copy !== undefined);
   if (isStoredLive && pushed.blobKey && !context.hasBlob(pushed.blobKey)) {
@@ -102,6 +103,8 @@ function planRecord(plan: PushPlan, context: PushContext, pushed: PushEnvelope):
 
   plan.storageBytes += addedBytes;
   if (copy) plan.conflictCopies.push(addWrite(plan, context, copy, true));
+  // After a lost reply, the device must receive the copy before it gives up its own version.
+  if (existingCopy && !isWinner) plan.conflictCopies.push(existingCopy);
   if (!isWinner) return { id, status: 'superseded', storedRecord: resolution.storedRecord };
   addWrite(plan, context, pushed, false);
   return { id, status: 'accepted' };

@@ -2,6 +2,7 @@ import { getApiErrorCode, type PushEnvelope } from '@daykeep/api-client';
 import { getRecordDefinition } from '@daykeep/domain/records';
 import { applyEnvelope } from './applyEnvelope';
 import { applyPushResult, type PushResult } from './applyPushResult';
+import { beginRestoreRecovery } from './restoreRecovery';
 import { updateServerOffset, type SyncContext } from './SyncContext';
 
 const MAX_BATCH_RECORD_COUNT = 1000;
@@ -18,7 +19,8 @@ export async function pushChanges(context: SyncContext): Promise<RejectionReason
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
     const ids = context.store.listPendingIds().filter((id) => !rejectionsById.has(id));
     let offset = 0;
-    while (offset < ids.length) {
+    // A restored server must be pulled from before anything is resent to it.
+    while (offset < ids.length && context.checkpoint.get().cursorBeforeRestore === null) {
       const candidateIds = ids.slice(offset, offset + MAX_BATCH_RECORD_COUNT);
       const { envelopes, consumedCount } = await prepareBatch(context, candidateIds);
       offset += consumedCount;
@@ -83,14 +85,16 @@ async function sendOrSplitBatch(
 }
 
 async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promise<PushResult[]> {
-  const { store, transport } = context;
-  const { results, conflictCopies, serverTime } = await transport.pushRecords(envelopes);
+  const { store, transport, checkpoint } = context;
+  const { results, conflictCopies, serverTime, syncEpoch } = await transport.pushRecords(envelopes);
   updateServerOffset(context, serverTime);
+  if (syncEpoch !== checkpoint.get().syncEpoch) await beginRestoreRecovery(context, syncEpoch);
+  // Copies are stored first, so that a losing version is on the device at every moment.
+  await store.forEachInBatches(conflictCopies, (copy) => applyEnvelope(context, copy));
   await store.forEachInBatches(envelopes, (envelope, index) => {
     const result = results[index];
     if (result?.id !== envelope.id) throw new Error(`push reply has no result for ${envelope.id}`);
     applyPushResult(context, envelope, result, serverTime);
   });
-  await store.forEachInBatches(conflictCopies, (copy) => applyEnvelope(context, copy));
   return results;
 }

@@ -1,20 +1,8 @@
-import {
-  getRecordDefinition,
-  isRecordType,
-  type AnyRecord,
-  type RecordType,
-} from '@daykeep/domain/records';
+import type { AnyRecord, RecordType } from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
 import { forEachInSlices } from '../scheduling';
-import {
-  DELETED_PARTITION,
-  getEntryKey,
-  getLiveRecord,
-  RECORD_KEY_PREFIX,
-  type RecordEntry,
-} from './recordEntry';
-
-const ID_LENGTH = 36;
+import { getEntryKey, getKeyId, getLiveRecord, type RecordEntry } from './recordEntry';
+import { scanRecordKeys } from './scanRecordKeys';
 
 /** A change to the live records. A side is undefined when the record is absent or deleted. */
 export interface RecordChange {
@@ -29,38 +17,39 @@ export type RecordListener = (changes: RecordChange[]) => void;
 /** Keeps record entries in storage and in memory, and reports their changes. */
 export class RecordStore {
   private readonly entriesById = new Map<string, RecordEntry>();
-  private readonly unloadedKeysById = new Map<string, string>();
   private readonly pendingIds = new Set<string>();
   private readonly restorableEntriesById = new Map<string, RecordEntry>();
   private readonly listeners = new Set<RecordListener>();
   private batchedChangesById: Map<string, RecordChange> | null = null;
+  /** Both are empty once every record is loaded. */
+  private deferredKeys: string[] = [];
+  private deferredPrefixes: string[] = [];
 
   constructor(private readonly storage: KeyValueStore) {}
 
-  /** Indexes every stored record and loads those that Home needs. Must precede any write. */
+  /** Loads the records that Home needs. Must precede any write. */
   async loadInitialRecords(today: string): Promise<void> {
-    const initialIds: string[] = [];
-    const isDeferredByPrefix = new Map<string, boolean>();
-    await forEachInSlices(this.storage.getAllKeys(), (key) => {
-      if (!key.startsWith(RECORD_KEY_PREFIX)) return;
-      const id = key.slice(-ID_LENGTH);
-      const prefix = key.slice(0, -ID_LENGTH);
-      this.indexKey(id, key);
-      if (!isDeferredByPrefix.has(prefix))
-        isDeferredByPrefix.set(prefix, isDeferred(prefix, today));
-      if (!isDeferredByPrefix.get(prefix)) initialIds.push(id);
+    const { initialKeys, deferredKeys, deferredPrefixes } = await scanRecordKeys(
+      this.storage,
+      today,
+    );
+    this.deferredKeys = deferredKeys;
+    this.deferredPrefixes = deferredPrefixes;
+    await this.loadKeys(initialKeys);
+    await forEachInSlices(deferredKeys, (key) => {
+      if (this.entriesById.has(getKeyId(key))) this.resolveDuplicate(key);
     });
-    await this.forEachInBatches(initialIds, (id) => this.loadEntry(id));
   }
 
   async loadRemainingRecords(): Promise<void> {
-    await this.forEachInBatches([...this.unloadedKeysById.keys()], (id) => this.loadEntry(id));
+    await this.loadKeys(this.deferredKeys);
+    this.deferredKeys = [];
+    this.deferredPrefixes = [];
   }
 
   /** Reads from storage when the entry is not loaded yet. */
   getEntry(id: string): RecordEntry | undefined {
-    const unloadedKey = this.unloadedKeysById.get(id);
-    return unloadedKey ? this.readEntry(unloadedKey) : this.entriesById.get(id);
+    return this.entriesById.get(id) ?? this.readUnloadedEntries(id).reduce(pickLatest, undefined);
   }
 
   getLoadedEntry(id: string): RecordEntry | undefined {
@@ -89,11 +78,13 @@ export class RecordStore {
   writeEntry(entry: RecordEntry): void {
     const { id } = entry.record;
     const previousEntry = this.entriesById.get(id);
-    const previousKey = previousEntry ? getEntryKey(previousEntry) : this.unloadedKeysById.get(id);
+    const previousEntries = previousEntry ? [previousEntry] : this.readUnloadedEntries(id);
     const key = getEntryKey(entry);
     this.storage.set(key, JSON.stringify(entry));
-    // A crash here leaves the record under both keys, which `indexKey` repairs.
-    if (previousKey && previousKey !== key) this.storage.remove(previousKey);
+    // A crash here leaves the record under both keys, which `resolveDuplicate` repairs.
+    for (const previousKey of previousEntries.map(getEntryKey)) {
+      if (previousKey !== key) this.storage.remove(previousKey);
+    }
     this.runBatch(() => this.cacheEntry(entry));
   }
 
@@ -107,7 +98,7 @@ export class RecordStore {
     } finally {
       this.batchedChangesById = null;
       const changes = [...changesById.values()].filter(({ previous, next }) => previous !== next);
-      this.listeners.forEach((listener) => listener(changes));
+      this.reportChanges(changes);
     }
   }
 
@@ -124,51 +115,78 @@ export class RecordStore {
     return () => this.listeners.delete(listener);
   };
 
-  private indexKey(id: string, key: string): void {
-    const otherKey = this.unloadedKeysById.get(id);
-    if (!otherKey) {
-      this.unloadedKeysById.set(id, key);
-      return;
+  private reportChanges(changes: RecordChange[]): void {
+    this.listeners.forEach((listener) => listener(changes));
+  }
+
+  /** Bypasses `runBatch`, whose map lookups would cost a third as much as parsing on Hermes. */
+  private loadKeys(keys: string[]): Promise<void> {
+    const changes: RecordChange[] = [];
+    const duplicateKeys: string[] = [];
+    const loadKey = (key: string): void => {
+      const entry = this.readEntry(key);
+      // The record has moved to another key since the scan.
+      if (!entry) return;
+      if (this.entriesById.has(entry.record.id)) {
+        duplicateKeys.push(key);
+        return;
+      }
+      const next = this.indexEntry(entry);
+      if (next) changes.push({ type: entry.type, previous: undefined, next });
+    };
+    return forEachInSlices(keys, loadKey, (runSlice) => {
+      runSlice();
+      this.reportChanges(changes.slice());
+      changes.length = 0;
+      duplicateKeys.splice(0).forEach((key) => this.resolveDuplicate(key));
+    });
+  }
+
+  /** Keeps the later of the entry under `key` and the loaded entry with the same id. */
+  private resolveDuplicate(key: string): void {
+    const loadedEntry = this.entriesById.get(getKeyId(key));
+    const storedEntry = this.readEntry(key);
+    if (!loadedEntry || !storedEntry || getEntryKey(loadedEntry) === key) return;
+    if (pickLatest(loadedEntry, storedEntry) === loadedEntry) {
+      this.storage.remove(key);
+    } else {
+      this.storage.remove(getEntryKey(loadedEntry));
+      this.runBatch(() => this.cacheEntry(storedEntry));
     }
-    const isNewer =
-      this.readEntry(key).record.updatedAt > this.readEntry(otherKey).record.updatedAt;
-    this.storage.remove(isNewer ? otherKey : key);
-    this.unloadedKeysById.set(id, isNewer ? key : otherKey);
   }
 
-  private loadEntry(id: string): void {
-    const key = this.unloadedKeysById.get(id);
-    if (key) this.cacheEntry(this.readEntry(key));
+  /** One lookup for each deferred partition is far cheaper than an index of every key. */
+  private readUnloadedEntries(id: string): RecordEntry[] {
+    return this.deferredPrefixes.flatMap((prefix) => this.readEntry(prefix + id) ?? []);
   }
 
-  private readEntry(key: string): RecordEntry {
+  private readEntry(key: string): RecordEntry | undefined {
     const json = this.storage.getString(key);
-    if (json === undefined) throw new Error(`storage has no value for key ${key}`);
-    return JSON.parse(json);
+    return json === undefined ? undefined : JSON.parse(json);
   }
 
   private cacheEntry(entry: RecordEntry): void {
     const { id } = entry.record;
-    const next = getLiveRecord(entry);
+    const previous = getLiveRecord(this.entriesById.get(id));
+    if (!entry.pending) this.pendingIds.delete(id);
+    this.restorableEntriesById.delete(id);
+    const next = this.indexEntry(entry);
     const batchedChange = this.batchedChangesById?.get(id);
-    if (batchedChange) {
-      batchedChange.next = next;
-    } else {
-      const previous = getLiveRecord(this.entriesById.get(id));
-      this.batchedChangesById?.set(id, { type: entry.type, previous, next });
-    }
+    if (batchedChange) batchedChange.next = next;
+    else this.batchedChangesById?.set(id, { type: entry.type, previous, next });
+  }
+
+  /** Returns the record if it is live. */
+  private indexEntry(entry: RecordEntry): AnyRecord | undefined {
+    const { id } = entry.record;
+    const liveRecord = getLiveRecord(entry);
     this.entriesById.set(id, entry);
-    this.unloadedKeysById.delete(id);
     if (entry.pending) this.pendingIds.add(id);
-    else this.pendingIds.delete(id);
-    if (next || entry.isPurged) this.restorableEntriesById.delete(id);
-    else this.restorableEntriesById.set(id, entry);
+    if (!liveRecord && !entry.isPurged) this.restorableEntriesById.set(id, entry);
+    return liveRecord;
   }
 }
 
-function isDeferred(keyPrefix: string, today: string): boolean {
-  const [, type = '', partition = ''] = keyPrefix.split('/');
-  if (!isRecordType(type)) throw new Error(`storage holds records of unknown type ${type}`);
-  if (partition === DELETED_PARTITION) return true;
-  return getRecordDefinition(type).isLoadDeferred?.(partition, today) ?? false;
+function pickLatest(first: RecordEntry | undefined, second: RecordEntry): RecordEntry | undefined {
+  return first && first.record.updatedAt >= second.record.updatedAt ? first : second;
 }

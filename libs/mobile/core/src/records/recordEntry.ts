@@ -28,6 +28,7 @@ export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
 
 export const RECORD_KEY_PREFIX = 'record/';
 export const DELETED_PARTITION = 'deleted';
+const ID_LENGTH = 36;
 
 export function getSyncState(entry: RecordEntry, hasAccount: boolean): SyncState {
   if (entry.record.conflictOfId) return 'conflict';
@@ -42,6 +43,15 @@ export function getLiveRecord(entry: RecordEntry | undefined): AnyRecord | undef
 export function getEntryKey({ type, record }: RecordEntry): string {
   const partition = record.deletedAt ? DELETED_PARTITION : getRecordPartition(type, record);
   return `${RECORD_KEY_PREFIX}${type}/${partition}/${record.id}`;
+}
+
+export function getKeyId(key: string): string {
+  return key.slice(-ID_LENGTH);
+}
+
+/** The part of `key` that the records of one partition share. */
+export function getKeyPrefix(key: string): string {
+  return key.slice(0, -ID_LENGTH);
 }
 
 export function createPurgedEntry(

@@ -44,11 +44,16 @@ interface PartitionEdits {
 function groupEdits(changes: RecordChange[]): Map<RecordType, Map<string, PartitionEdits>> {
   const editsByType = new Map<RecordType, Map<string, PartitionEdits>>();
 
+  // Loading reports long runs of records of one partition.
+  let latest: { type: RecordType; partition: string; edits: PartitionEdits } | undefined;
+
   function getEdits(type: RecordType, record: AnyRecord): PartitionEdits {
     const partition = getRecordPartition(type, record);
+    if (latest?.type === type && latest.partition === partition) return latest.edits;
     const editsByPartition = editsByType.get(type) ?? new Map<string, PartitionEdits>();
     const edits = editsByPartition.get(partition) ?? { removed: new Set(), added: [] };
     editsByType.set(type, editsByPartition.set(partition, edits));
+    latest = { type, partition, edits };
     return edits;
   }
 

@@ -3,6 +3,8 @@ import type { RecordEntry } from '../records';
 import type { SyncContext } from './SyncContext';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
+/** Present once an envelope was kept aside. It spares other devices a scan of every key. */
+const HAS_UNREADABLE_KEY = 'hasUnreadableEnvelopes';
 
 /** Stores a version from the server, unless the record has edits that still await a push. */
 export function applyEnvelope(context: SyncContext, envelope: StoredEnvelope): void {
@@ -40,8 +42,12 @@ export function storeEnvelope(
   envelope: StoredEnvelope,
 ): boolean {
   const entry = codec.decryptEnvelope(envelope);
-  if (entry) store.writeEntry(entry);
-  else storage.set(UNREADABLE_KEY_PREFIX + envelope.id, JSON.stringify(envelope));
+  if (entry) {
+    store.writeEntry(entry);
+  } else {
+    storage.set(HAS_UNREADABLE_KEY, 'true');
+    storage.set(UNREADABLE_KEY_PREFIX + envelope.id, JSON.stringify(envelope));
+  }
   return entry !== null;
 }
 
@@ -51,6 +57,7 @@ export function retryUnreadableEnvelopes({
   store,
   storage,
 }: Pick<SyncContext, 'codec' | 'store' | 'storage'>): void {
+  if (storage.getString(HAS_UNREADABLE_KEY) === undefined) return;
   for (const key of storage.getAllKeys()) {
     if (!key.startsWith(UNREADABLE_KEY_PREFIX)) continue;
     const entry = codec.decryptEnvelope(JSON.parse(storage.getString(key) ?? '{}'));

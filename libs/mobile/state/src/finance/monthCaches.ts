@@ -4,16 +4,14 @@ import {
   createNoteIndex,
   type Transaction,
 } from '@daykeep/domain/finance';
-import { memoizeByIdentity, type RecordTable } from '../records';
+import { createIncrementalSort, memoizeByIdentity, type RecordTable } from '../records';
 
 // Everything derived from transactions is cached per month, so a save recomputes one month.
 
 export const getMonthTotals = memoizeByIdentity(computeTransactionTotals);
 
-export const getSortedTransactions = memoizeByIdentity(
-  (partition: readonly Transaction[]): readonly Transaction[] =>
-    [...partition].sort(compareNewestFirst),
-);
+/** Consecutive saves in one month each move one transaction. */
+export const getSortedTransactions = memoizeByIdentity(createIncrementalSort(compareNewestFirst));
 
 export const getNoteIndex = memoizeByIdentity((partition: readonly Transaction[]) =>
   createNoteIndex(getSortedTransactions(partition)),

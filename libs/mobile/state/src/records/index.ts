@@ -1,3 +1,4 @@
+export * from './createIncrementalSort';
 export * from './matchRecordChanges';
 export * from './recordsSlice';
 export * from './selectors';

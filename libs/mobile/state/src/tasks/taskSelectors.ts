@@ -11,6 +11,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from '../environment';
 import {
+  createIncrementalSort,
   memoizeByIdentity,
   selectPartition,
   selectRecords,
@@ -18,14 +19,13 @@ import {
   type RecordsState,
   type RecordTable,
 } from '../records';
-import { createIncrementalSort } from './createIncrementalSort';
 
 type State = { records: RecordsState };
 
 const NO_TASKS: readonly Task[] = [];
 
 export const selectTaskTable = (state: State): RecordTable<'task'> => selectTable(state, 'task');
-const sortDoneTasks = memoizeByIdentity((tasks: readonly Task[]) =>
+export const sortDoneTasks = memoizeByIdentity((tasks: readonly Task[]) =>
   [...tasks].sort(compareDoneTasks),
 );
 

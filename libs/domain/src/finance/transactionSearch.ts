@@ -10,8 +10,10 @@ export interface NoteIndex {
   transactions: readonly Transaction[];
   /** The normalized note of the transaction at the same index. */
   notes: readonly string[];
-  /** Every distinct normalized note, so that one scan can rule out the month. */
+  /** `notes` joined by line breaks, so that one native scan finds a word in the whole month. */
   allNotes: string;
+  /** The offset in `allNotes` at which each note ends. */
+  noteEndOffsets: readonly number[];
   allAmountsCents: ReadonlySet<number | null>;
 }
 
@@ -34,16 +36,24 @@ export function normalizeNote(note: string): string {
 }
 
 export function createNoteIndex(transactions: readonly Transaction[]): NoteIndex {
-  const normalizedByNote = new Map<string, string>();
-  const notes = transactions.map(({ note }) => {
-    if (!note) return '';
-    const normalizedNote = normalizedByNote.get(note) ?? normalizeNote(note);
-    normalizedByNote.set(note, normalizedNote);
-    return normalizedNote;
-  });
-  const allNotes = [...normalizedByNote.values()].join('\n');
+  const notes = transactions.map(({ note }) => (note ? normalizeNote(note) : ''));
+  let offset = -1;
+  const noteEndOffsets = notes.map(({ length }) => (offset += length + 1));
   const allAmountsCents = new Set(transactions.map(({ amountCents }) => amountCents));
-  return { transactions, notes, allNotes, allAmountsCents };
+  return { transactions, notes, allNotes: notes.join('\n'), noteEndOffsets, allAmountsCents };
+}
+
+/** The indexes of the notes that contain `text`, which has no line break. */
+function findNoteIndexes({ allNotes, noteEndOffsets }: NoteIndex, text: string): number[] {
+  const indexes: number[] = [];
+  let index = 0;
+  let offset = allNotes.indexOf(text);
+  while (offset !== -1) {
+    while ((noteEndOffsets[index] as number) <= offset) index++;
+    indexes.push(index);
+    offset = allNotes.indexOf(text, noteEndOffsets[index]);
+  }
+  return indexes;
 }
 
 /** Returns a function that lists one month's matches, in the order of its index. */
@@ -52,20 +62,22 @@ export function createMonthSearch(
   context: SearchContext,
 ): (noteIndex: NoteIndex) => Transaction[] {
   const terms = splitSearchTerms(filter.query ?? '').map((text) => createTerm(text, context));
-  const noteOrAmountTerms = terms.filter(
-    (term) => term.rawCategoryIds.size + term.accountIds.length === 0,
-  );
+  // The longest term is likely to be the rarest.
+  const noteOrAmountTerms = terms
+    .filter((term) => term.rawCategoryIds.size + term.accountIds.length === 0)
+    .sort((left, right) => right.text.length - left.text.length);
   const matchesFields = createFieldMatcher(filter, context.categoryIndex);
-  return ({ transactions, notes, allNotes, allAmountsCents }) => {
-    const canMonthMatch = noteOrAmountTerms.every(
-      ({ text, amountCents }) => allNotes.includes(text) || allAmountsCents.has(amountCents),
-    );
-    if (!canMonthMatch) return [];
-    return transactions.filter(
-      (transaction, index) =>
-        terms.every((term) => matchesTerm(transaction, notes[index] ?? '', term)) &&
-        matchesFields(transaction),
-    );
+  return (noteIndex) => {
+    const { transactions, notes, allAmountsCents } = noteIndex;
+    const isMatch = (transaction: Transaction, index: number): boolean =>
+      terms.every((term) => matchesTerm(transaction, notes[index] ?? '', term)) &&
+      matchesFields(transaction);
+    // A term that only a note can match narrows the month to the notes that contain it.
+    const noteTerm = noteOrAmountTerms.find(({ amountCents }) => !allAmountsCents.has(amountCents));
+    if (!noteTerm) return transactions.filter(isMatch);
+    return findNoteIndexes(noteIndex, noteTerm.text)
+      .filter((index) => isMatch(transactions[index] as Transaction, index))
+      .map((index) => transactions[index] as Transaction);
   };
 }
 

@@ -1,4 +1,8 @@
-import { addDays, addMonths, differenceInCalendarDays, getDaysInMonth } from 'date-fns';
+// The package's index would evaluate about 250 modules at launch.
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 // A local date is `YYYY-MM-DD`, a local month `YYYY-MM` and a local time `HH:mm`. They belong to
 // no time zone and sort as text.

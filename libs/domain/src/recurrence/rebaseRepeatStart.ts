@@ -1,4 +1,4 @@
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 import { addLocalDays, countDaysBetween, parseLocalDate, toLocalDate } from '../dates';
 import { findNextRepeatDate } from './repeatDates';
 import { setRepeatEnd } from './repeatEnd';

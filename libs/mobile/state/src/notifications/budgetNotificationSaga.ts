@@ -12,23 +12,29 @@ const EDIT_DELAY_MS = 300;
 
 /** Notifies once for each category and month in which a budget is exceeded. */
 export function* budgetNotificationSaga(runtime: Runtime): SagaIterator {
+  const notifiedKeys = new Set<string>();
   for (;;) {
     // In the middle of a download, a refund or a raised limit may still be missing.
     while (selectSync(runtime.store.getState()).pulledRecordCount > 0) {
       yield take(syncStatusChanged.type);
     }
-    yield call(notifyOfExceededBudgets, runtime);
+    yield call(notifyOfExceededBudgets, runtime, notifiedKeys);
     yield take(matchRecordChanges(['transaction', 'budget', 'category']));
     yield delay(EDIT_DELAY_MS);
   }
 }
 
-function notifyOfExceededBudgets({ store, database, services }: Runtime): void {
+/** `notifiedKeys` spares each later save the formatting and the id of a notification that exists. */
+function notifyOfExceededBudgets(
+  { store, database, services }: Runtime,
+  notifiedKeys: Set<string>,
+): void {
   const state = store.getState();
   const month = getLocalMonth(selectToday(state));
   const { formatMoney, formatDate } = selectFormatter(state);
   for (const { category, limitCents, spentCents } of selectMonthSummary(state, month).budgets) {
-    if (spentCents <= limitCents) continue;
+    const key = `${month}/${category.id}`;
+    if (spentCents <= limitCents || notifiedKeys.has(key)) continue;
     database.records.generate('notification', {
       title: `${category.name} is over budget`,
       body: `${formatMoney(spentCents)} of ${formatMoney(limitCents)} spent in ${formatDate(month, 'month')}`,
@@ -37,5 +43,6 @@ function notifyOfExceededBudgets({ store, database, services }: Runtime): void {
       firedAt: new Date(services.clock.now()).toISOString(),
       deduplicationKey: month,
     });
+    notifiedKeys.add(key);
   }
 }

@@ -40,7 +40,15 @@ export const eventReminderSource: ReminderSource = {
     const { timeZone } = reminderWindow;
     const seriesById = selectSeriesById(state);
     const singleEventDates = getCandidateDates(reminderWindow, MINUTES_PER_UNIT.week);
-    return collectReminders(selectEventsWithReminders(state), (event) => {
+    const events = Object.entries(selectTable(state, 'event'))
+      .filter(
+        ([partition]) =>
+          partition === SERIES_PARTITION ||
+          (partition >= singleEventDates.firstDate.slice(0, 7) &&
+            partition <= singleEventDates.lastDate),
+      )
+      .flatMap(([, partitionEvents]) => listEventsWithReminders(partitionEvents));
+    return collectReminders(events, (event) => {
       const series = seriesById.get(event.id);
       if (series) {
         const maxOffsetMin = Math.max(...event.reminderOffsetsMin);

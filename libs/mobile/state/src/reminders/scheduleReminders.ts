@@ -8,10 +8,11 @@ import {
   type Reminder,
 } from '@daykeep/domain/reminders';
 import { MINUTE_MS, toWallClock } from '@daykeep/domain/timeZones';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { SagaIterator } from 'redux-saga';
 import { call } from 'redux-saga/effects';
 import type { Runtime } from '../app/Runtime';
-import { selectFormatter, selectLocale } from '../environment';
+import { selectFormatter, selectLocale, type Formatter } from '../environment';
 import { memoizeByIdentity } from '../records';
 import type { RemindersState } from './ReminderSource';
 import { findReminderSource } from './reminderSources';
@@ -27,26 +28,31 @@ const getIdsScheduledSinceLaunch = memoizeByIdentity<RecordRepository, Set<strin
   () => new Set(),
 );
 
-function createScheduledNotification(
-  records: RecordRepository,
-  state: RemindersState,
-  reminder: Reminder,
-): ScheduledNotification {
-  const { title, fireAt, sourceType, isRepeating } = reminder;
-  const fireDate = toWallClock(fireAt, selectLocale(state).timeZone).date;
-  const body = formatReminderBody(reminder, selectFormatter(state), fireDate);
-  return {
-    id: formatReminderId(reminder, records.deriveId('notification', [title, body])),
-    title,
-    body,
-    fireAt,
-    data: {
-      isRepeating: String(isRepeating),
-      recordBody: formatReminderBody(reminder, selectFormatter(state)),
-    },
-    actions: findReminderSource(sourceType)?.complete ? ['done', 'snooze'] : ['snooze'],
-  };
-}
+/** Takes the reminder as JSON, so that an unchanged one needs no `Intl` or HMAC call after an edit. */
+const createScheduledNotification = weakMapMemoize(
+  (
+    records: RecordRepository,
+    formatter: Formatter,
+    timeZone: string,
+    reminderJson: string,
+  ): ScheduledNotification => {
+    const reminder: Reminder = JSON.parse(reminderJson);
+    const { title, fireAt, sourceType, isRepeating } = reminder;
+    const body = formatReminderBody(reminder, formatter, toWallClock(fireAt, timeZone).date);
+    return {
+      id: formatReminderId(reminder, records.deriveId('notification', [title, body])),
+      title,
+      body,
+      fireAt,
+      data: {
+        isRepeating: String(isRepeating),
+        recordBody: formatReminderBody(reminder, formatter),
+      },
+      actions: findReminderSource(sourceType)?.complete ? ['done', 'snooze'] : ['snooze'],
+    };
+  },
+  { maxSize: 4 * MAX_SCHEDULED_COUNT },
+);
 
 /** A snoozed or undelivered notification is not upcoming, but stays while its source is pending. */
 function isAwaitingDelivery(state: RemindersState, id: string, now: number): boolean {
@@ -72,9 +78,13 @@ export function* scheduleReminders(
   const scheduledIds: string[] = yield call(() => scheduler.getScheduledIds());
   const awaitedIds = scheduledIds.filter((id) => isAwaitingDelivery(state, id, clock.now()));
   const capacity = permission === 'granted' ? MAX_SCHEDULED_COUNT - awaitedIds.length : 0;
+  const formatter = selectFormatter(state);
+  const { timeZone } = selectLocale(state);
   const notifications = reminders
     .slice(0, Math.max(0, capacity))
-    .map((reminder) => createScheduledNotification(database.records, state, reminder));
+    .map((reminder) =>
+      createScheduledNotification(database.records, formatter, timeZone, JSON.stringify(reminder)),
+    );
 
   const expectedIds = new Set([...awaitedIds, ...notifications.map(({ id }) => id)]);
   yield call(() => scheduler.cancel(scheduledIds.filter((id) => !expectedIds.has(id))));

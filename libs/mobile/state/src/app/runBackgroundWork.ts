@@ -1,13 +1,13 @@
 import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
 import type { SagaIterator } from 'redux-saga';
 import { call, delay, fork } from 'redux-saga/effects';
-import { warmMonthCaches } from '../finance/warmMonthCaches';
 import { budgetNotificationSaga } from '../notifications';
 import { reminderSaga } from '../reminders';
 import { purgeSaga } from '../settings/purgeSaga';
 import { syncSaga } from '../sync';
 import { vaultSaga } from '../vault';
 import type { Runtime } from './Runtime';
+import { warmCaches } from './warmCaches';
 
 const RESTART_DELAY_MS = 30_000;
 
@@ -21,7 +21,7 @@ export function* runBackgroundWork(runtime: Runtime): SagaIterator {
   yield fork(restartOnError, async () => retryUnreadableEnvelopes(runtime.database));
   yield fork(restartOnError, () => purgeSaga(runtime.database));
   yield fork(restartOnError, () => syncSaga(runtime.database, runtime.synchronize));
-  yield fork(restartOnError, () => warmMonthCaches(runtime.store.getState()));
+  yield fork(restartOnError, () => warmCaches(runtime));
   yield fork(restartOnError, () => reminderSaga(runtime));
   yield fork(restartOnError, () => budgetNotificationSaga(runtime));
   yield fork(vaultSaga, runtime);

@@ -4,6 +4,7 @@ import type { PlatformServices } from '@daykeep/core/platform';
 import { yieldToEventLoop } from '@daykeep/core/scheduling';
 import { VaultSession } from '@daykeep/core/vault';
 import createSagaMiddleware from 'redux-saga';
+import { prepareTodayOccurrences } from '../calendar';
 import { readEnvironment } from '../environment';
 import { loadStageReached } from '../records';
 import { createSynchronizer } from '../sync';
@@ -25,6 +26,7 @@ export async function startRuntime(
   try {
     await database.store.loadInitialRecords(store.getState().environment.today);
     await deleteInactiveDatabase(services, device);
+    await prepareTodayOccurrences(store.getState());
   } catch (error) {
     disconnectStore();
     throw error;

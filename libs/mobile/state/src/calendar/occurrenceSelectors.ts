@@ -106,10 +106,21 @@ export function selectMonthOccurrences(
   return groupOccurrencesByDate(selectTable(state, 'event'), createMonthRange(state, month));
 }
 
+function expandSeriesInSlices(state: CalendarState, range: DateRange): Promise<void> {
+  const { seriesById } = selectSeriesIndex(state);
+  return forEachInSlices([...seriesById.values()], (series) =>
+    listSeriesOccurrences(series, range),
+  );
+}
+
 /** Fills the caches of `selectMonthOccurrences` in time slices. */
 export async function prepareMonthOccurrences(state: CalendarState, month: string): Promise<void> {
-  const range = createMonthRange(state, month);
-  const { seriesById } = selectSeriesIndex(state);
-  await forEachInSlices([...seriesById.values()], (series) => listSeriesOccurrences(series, range));
+  await expandSeriesInSlices(state, createMonthRange(state, month));
   selectMonthOccurrences(state, month);
+}
+
+/** Does the slow part of `selectEventOccurrences` for today in time slices. */
+export function prepareTodayOccurrences(state: CalendarState): Promise<void> {
+  const { today, locale } = state.environment;
+  return expandSeriesInSlices(state, createDateRange(today, today, locale.timeZone));
 }

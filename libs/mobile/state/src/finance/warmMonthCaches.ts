@@ -1,4 +1,4 @@
-import { forEachInSlices } from '@daykeep/core/scheduling';
+import { forEachInSlices, yieldToEventLoop } from '@daykeep/core/scheduling';
 import type { AppState } from '../app';
 import { getMonthTotals, getNoteIndex } from './monthCaches';
 import { selectMonthPartitions } from './selectors';
@@ -7,5 +7,9 @@ import { selectMonthPartitions } from './selectors';
 export async function warmMonthCaches(state: AppState): Promise<void> {
   const partitions = selectMonthPartitions(state);
   await forEachInSlices(partitions, ({ transactions }) => getMonthTotals(transactions));
-  await forEachInSlices(partitions, ({ transactions }) => getNoteIndex(transactions));
+  await yieldToEventLoop();
+  // The newest month goes last, so that the first save finds it in the incremental sort.
+  await forEachInSlices([...partitions].reverse(), ({ transactions }) =>
+    getNoteIndex(transactions),
+  );
 }

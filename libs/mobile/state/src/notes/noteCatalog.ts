@@ -1,5 +1,5 @@
 import { NoteCatalog } from '@daykeep/domain/notes';
-import { useRuntime } from '../app';
+import { useRuntime } from '../app/hooks';
 import { memoizeByIdentity } from '../records';
 import { LiveIndex, useLiveIndex, type IndexSnapshot, type IndexSource } from '../search';
 

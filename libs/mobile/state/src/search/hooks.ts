@@ -1,7 +1,7 @@
 import type { RecordType } from '@daykeep/domain/records';
 import type { SearchableType } from '@daykeep/domain/search';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { useRuntime } from '../app';
+import { useRuntime } from '../app/hooks';
 import type { IndexSnapshot, LiveIndex, RecordIndex } from './LiveIndex';
 import { getRecordSearch, type SearchGroup } from './RecordSearch';
 

@@ -1,6 +1,6 @@
 import type { AnyRecord, RecordType } from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
-import { forEachInSlices } from '../scheduling';
+import { forEachInChunks, forEachInSlices } from '../scheduling';
 import { getEntryKey, getKeyId, getLiveRecord, type RecordEntry } from './recordEntry';
 import { scanRecordKeys } from './scanRecordKeys';
 
@@ -36,7 +36,7 @@ export class RecordStore {
     this.deferredKeys = deferredKeys;
     this.deferredPrefixes = deferredPrefixes;
     await this.loadKeys(initialKeys);
-    await forEachInSlices(deferredKeys, (key) => {
+    await forEachInChunks(deferredKeys, (key) => {
       if (this.entriesById.has(getKeyId(key))) this.resolveDuplicate(key);
     });
   }

@@ -1,6 +1,6 @@
 import { getRecordDefinition, isRecordType } from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
-import { forEachInSlices } from '../scheduling';
+import { forEachInChunks } from '../scheduling';
 import { DELETED_PARTITION, getKeyPrefix, RECORD_KEY_PREFIX } from './recordEntry';
 
 /** The keys of a partition are adjacent, so loading replaces each Redux partition about once. */
@@ -13,7 +13,7 @@ interface RecordKeys {
 /** Splits the stored records into those that Home needs on `today` and the rest. */
 export async function scanRecordKeys(storage: KeyValueStore, today: string): Promise<RecordKeys> {
   const keysByPrefix = new Map<string, string[]>();
-  await forEachInSlices(storage.getAllKeys(), (key) => {
+  await forEachInChunks(storage.getAllKeys(), (key) => {
     const prefix = getKeyPrefix(key);
     const keys = keysByPrefix.get(prefix);
     if (keys) keys.push(key);

@@ -1,4 +1,5 @@
 const SLICE_DURATION_MS = 20;
+const CHUNK_LENGTH = 500;
 
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -25,4 +26,17 @@ export async function forEachInSlices<Item>(
       } while (index < items.length && Date.now() < deadline);
     });
   }
+}
+
+/** Like `forEachInSlices`, for work on each item that costs about as much as reading the clock. */
+export function forEachInChunks<Item>(
+  items: readonly Item[],
+  processItem: (item: Item) => void,
+): Promise<void> {
+  const chunkCount = Math.ceil(items.length / CHUNK_LENGTH);
+  const offsets = Array.from({ length: chunkCount }, (_, index) => index * CHUNK_LENGTH);
+  return forEachInSlices(offsets, (offset) => {
+    const endOffset = Math.min(offset + CHUNK_LENGTH, items.length);
+    for (let index = offset; index < endOffset; index++) processItem(items[index] as Item);
+  });
 }

@@ -19,8 +19,11 @@ export function memoizeByIdentity<Input extends object, Result>(
 ): (input: Input) => Result {
   const resultsByInput = new WeakMap<Input, Result>();
   return (input) => {
-    if (!resultsByInput.has(input)) resultsByInput.set(input, compute(input));
-    return resultsByInput.get(input) as Result;
+    const cachedResult = resultsByInput.get(input);
+    if (cachedResult !== undefined || resultsByInput.has(input)) return cachedResult as Result;
+    const result = compute(input);
+    resultsByInput.set(input, result);
+    return result;
   };
 }
 

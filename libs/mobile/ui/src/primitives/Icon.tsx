@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { sizes } from '../theme/metrics';
@@ -16,7 +16,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = sizes.icon,
@@ -32,4 +32,4 @@ export function Icon({
   ) : (
     <View aria-hidden>{glyph}</View>
   );
-}
+});

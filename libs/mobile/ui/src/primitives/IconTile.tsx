@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, type ColorName } from '../theme/colors';
 import { sizes } from '../theme/metrics';
@@ -16,7 +16,7 @@ interface IconTileProps {
   isSolid?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   initial,
   color = 'slate',
@@ -48,6 +48,6 @@ export function IconTile({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from '../primitives/Stack';
 import { spacing } from '../theme/metrics';
@@ -26,6 +26,9 @@ interface ListBodyProps<Item> extends ListSlots {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** How far beyond the viewport rows are mounted: about four rows. */
+const DRAW_DISTANCE = 250;
+
 // Anchoring would hide a record added at the top of the list.
 const scrollAnchoring = { disabled: true };
 
@@ -44,15 +47,21 @@ export function ListBody<Item>({
 }: ListBodyProps<Item>): ReactNode {
   const { largeTitle, scrollProps } = useScreenLayout();
   const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
+  // A new function renders every row again, and the screen's layout changes as it opens and scrolls.
+  const renderCell = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => (
+      <View style={{ paddingTop: itemGap }}>{renderItem(item, index)}</View>
+    ),
+    [renderItem, itemGap],
+  );
   return (
     <FlashList
       {...scrollProps}
       {...listProps}
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingTop: itemGap }}>{renderItem(item, index)}</View>
-      )}
+      renderItem={renderCell}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={scrollAnchoring}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

@@ -23,7 +23,6 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomInsetConsumedContext) ? 0 : insets.bottom;
-  const isFocused = useIsScreenFocused();
   const [isCollapsed, setCollapsed] = useState(false);
   const [actionsWidth, setActionsWidth] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -77,7 +76,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
           >
             {children}
           </ScreenContext>
-          {isFocused && <SnackbarOutlet />}
+          <FocusedSnackbarOutlet />
         </View>
         {footer ? (
           <View
@@ -90,6 +89,11 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+/** A component of its own, so that a change of focus does not render the whole screen again. */
+function FocusedSnackbarOutlet(): ReactNode {
+  return useIsScreenFocused() && <SnackbarOutlet />;
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({

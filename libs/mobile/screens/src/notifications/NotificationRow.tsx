@@ -55,7 +55,7 @@ export const NotificationRow = memo(function NotificationRow({
 
   return (
     <SwipeRow
-      key={id}
+      itemKey={id}
       leadingAction={{ ...toggleAction, label: read ? 'Unread' : 'Read', color: 'accent' }}
     >
       <ListRow

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -18,6 +18,8 @@ export interface SwipeAction extends Action {
 }
 
 interface SwipeRowProps {
+  /** Identifies the item shown, so that a recycled row does not inherit an open swipe. */
+  itemKey: string;
   /** Runs as soon as the row is swiped to the right. */
   leadingAction?: SwipeAction;
   /** Revealed as buttons by a swipe to the left. */
@@ -25,8 +27,8 @@ interface SwipeRowProps {
   children: ReactNode;
 }
 
-/** In a recycled list, pass the record id as `key`, or another record inherits an open swipe. */
 export function SwipeRow({
+  itemKey,
   leadingAction,
   trailingActions = [],
   children,
@@ -35,6 +37,19 @@ export function SwipeRow({
   const { colors, sizes } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
   const [isRevealed, setRevealed] = useState(false);
+  // Stable handlers keep the gestures from being configured again on each render.
+  const revealActions = useCallback(() => setRevealed(true), []);
+  const hideActions = useCallback(() => setRevealed(false), []);
+
+  // Mounting the gestures is most of a row's cost, so only an open row remounts for another item.
+  const [previousItemKey, setPreviousItemKey] = useState(itemKey);
+  const [remountCount, setRemountCount] = useState(0);
+  if (itemKey !== previousItemKey) {
+    setPreviousItemKey(itemKey);
+    if (isRevealed) setRemountCount(remountCount + 1);
+    setRevealed(false);
+  }
+
   const allActions = leadingAction ? [leadingAction, ...trailingActions] : trailingActions;
 
   const accessibilityProps = {
@@ -71,6 +86,7 @@ export function SwipeRow({
 
   return (
     <Swipeable
+      key={remountCount}
       ref={swipeable}
       overshootLeft={false}
       overshootRight={false}
@@ -79,11 +95,14 @@ export function SwipeRow({
       renderRightActions={
         trailingActions.length > 0 ? () => renderActions(trailingActions) : undefined
       }
-      onSwipeableOpenStartDrag={() => setRevealed(true)}
-      onSwipeableClose={() => setRevealed(false)}
-      onSwipeableWillOpen={(direction) => {
-        if (direction === SwipeDirection.RIGHT && leadingAction) runAction(leadingAction);
-      }}
+      onSwipeableOpenStartDrag={revealActions}
+      onSwipeableClose={hideActions}
+      onSwipeableWillOpen={
+        leadingAction &&
+        ((direction) => {
+          if (direction === SwipeDirection.RIGHT) runAction(leadingAction);
+        })
+      }
       childrenContainerStyle={styles.content}
     >
       <AccessibilityActionsContext value={accessibilityProps}>

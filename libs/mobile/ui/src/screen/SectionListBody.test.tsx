@@ -12,7 +12,7 @@ function renderList(items: string[], onDelete = jest.fn()) {
           empty={<Text>No tasks</Text>}
           renderItem={(item) => (
             <SwipeRow
-              key={item}
+              itemKey={item}
               trailingActions={[
                 { label: 'Delete', icon: Trash, color: 'danger', onPress: () => onDelete(item) },
               ]}

@@ -30,7 +30,7 @@ function DeletableEventRow({
   const onPress = (): unknown => deleteEvent(selectOccurrenceTarget(store.getState(), occurrence));
   return (
     <SwipeRow
-      key={getOccurrenceKey(occurrence)}
+      itemKey={getOccurrenceKey(occurrence)}
       trailingActions={[{ label: 'Delete', icon: Trash, color: 'danger', onPress }]}
     >
       <EventRow occurrence={occurrence} date={date} />

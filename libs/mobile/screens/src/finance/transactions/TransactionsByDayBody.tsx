@@ -75,7 +75,7 @@ const DeletableRow = memo(function DeletableRow(rowProps: {
   const onPress = (): boolean => deleteWithUndo('transaction', id, 'Transaction deleted');
   return (
     <SwipeRow
-      key={id}
+      itemKey={id}
       trailingActions={[{ label: 'Delete', icon: Trash, color: 'danger', onPress }]}
     >
       <TransactionRow {...rowProps} />

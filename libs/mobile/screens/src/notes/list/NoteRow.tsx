@@ -65,7 +65,7 @@ export const NoteRow = memo(function NoteRow({ note, terms }: NoteRowProps): Rea
 
   return (
     <SwipeRow
-      key={note.id}
+      itemKey={note.id}
       leadingAction={{ ...pinAction, color: 'accent' }}
       trailingActions={[{ label: 'Delete', icon: Trash, color: 'danger', onPress: deleteNote }]}
     >

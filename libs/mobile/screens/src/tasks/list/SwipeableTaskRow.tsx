@@ -48,6 +48,7 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow(props: TaskRowPro
   };
   return (
     <SwipeRow
+      itemKey={task.id}
       leadingAction={doneAction}
       trailingActions={isDone ? [deleteAction] : [doingAction, deleteAction]}
     >

@@ -37,7 +37,6 @@ export function TaskList({
       getKey={getTaskKey}
       renderItem={(task) => (
         <SwipeableTaskRow
-          key={task.id}
           task={task}
           listDate={task.status === 'done' ? undefined : today}
           isProjectHidden={isProjectHidden}

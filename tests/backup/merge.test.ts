@@ -1,5 +1,6 @@
 import { replaceKeyBundle } from '@daykeep/core/database';
 import { decryptVaultText, encryptVaultText, signKeyBundle } from '@daykeep/core/keys';
+import type { Profile } from '@daykeep/domain/profile';
 import { createFileDocument } from '@daykeep/state/vault';
 import { nodeCryptoService as crypto } from '../../dev/fakes/nodeCryptoService';
 import { TEST_KEY_BUNDLE, TEST_KEYS } from '../../dev/testLogins';
@@ -211,7 +212,7 @@ describe('with other keys', () => {
     const time = new Date(target.services.clock.now()).toISOString();
     target.database.store.writeEntry({
       type: 'profile',
-      record: { ...profile!, currency: 'EUR', createdAt: time, updatedAt: time },
+      record: { ...(profile as Profile), currency: 'EUR', createdAt: time, updatedAt: time },
     });
     if (testCase.isPhoneInUse) target.database.records.create('note', { title: 'Ideas' });
 

@@ -1,4 +1,4 @@
-import { getRecordDefinition } from '@daykeep/domain/records';
+import { getRecordDefinition, type RecordType } from '@daykeep/domain/records';
 import { getBlobPath, storeBlob, type StorageContext } from '../files';
 import type { RecordEntry } from '../records';
 import { throwIfAborted } from '../scheduling';
@@ -7,7 +7,10 @@ import type { EntryConverter } from './createEntryConverter';
 import { applyMergeAction, chooseMergeAction, type MergeAction } from './mergeEntry';
 import type { VerifiedBackup } from './verifyBackup';
 
-/** The first two count the backup's live records, apart from the profile. */
+/** The app creates these by itself, also while a restore runs. */
+const UNCOUNTED_TYPES: RecordType[] = ['profile', 'notification'];
+
+/** The first two count the backup's live records. */
 export interface RestoreSummary {
   restoredCount: number;
   keptCount: number;
@@ -54,7 +57,7 @@ export async function mergeBackup(
     // Queued first, so that sync never pushes the record ahead of its blob.
     if (blobKey && isLive && action !== 'keep') blobUploads.add(blobKey);
     applyMergeAction(database, entry, action);
-    if (isLive && entry.type !== 'profile')
+    if (isLive && !UNCOUNTED_TYPES.includes(entry.type))
       summary[action === 'keep' ? 'keptCount' : 'restoredCount']++;
   }
 
@@ -62,9 +65,9 @@ export async function mergeBackup(
   for (const frame of backup.recordFrames) {
     await store.forEachInBatches(await backup.readEntries(frame), (backupEntry) => {
       const entry = convertEntry(backupEntry);
-      if (!entry) return void summary.unreadableCount++;
-      const blobKey = getBlobKey(entry);
-      if (blobKey) entriesWithBlobs.push({ entry, blobKey });
+      const blobKey = entry && getBlobKey(entry);
+      if (!entry) summary.unreadableCount++;
+      else if (blobKey) entriesWithBlobs.push({ entry, blobKey });
       else mergeEntry(entry);
     });
     reportStep();

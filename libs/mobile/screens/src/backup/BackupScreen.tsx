@@ -46,11 +46,20 @@ export function BackupScreen(): ReactNode {
               <Text variant="small" color="textMuted">
                 {account
                   ? 'What you sync is kept in your account. A backup is a second copy that you hold yourself.'
-                  : 'Your data is only on this phone. If you lose it, a backup is the only way to get your data back.'}
+                  : 'Your data is only on this phone. If you lose the phone, only a backup can bring it back.'}
               </Text>
             </Stack>
           </Stack>
         </Card>
+        <RowGroup>
+          <ListRow
+            title="Restore from a backup"
+            subtitle="Adds to what’s on this phone"
+            leading={<IconTile icon={RotateCcw} color="orange" />}
+            hasChevron
+            onPress={() => navigation.navigate('RestoreBackup')}
+          />
+        </RowGroup>
         <Card>
           <Stack gap="lg">
             <FeatureLine
@@ -73,15 +82,6 @@ export function BackupScreen(): ReactNode {
             />
           </Stack>
         </Card>
-        <RowGroup>
-          <ListRow
-            title="Restore from a backup"
-            subtitle="Adds to what’s on this phone"
-            leading={<IconTile icon={RotateCcw} color="orange" />}
-            hasChevron
-            onPress={() => navigation.navigate('RestoreBackup')}
-          />
-        </RowGroup>
       </ScrollBody>
     </Screen>
   );

@@ -7,7 +7,7 @@ const MESSAGES_BY_REASON: Record<BackupErrorReason, string> = {
   notBackup: 'This isn’t a Daykeep backup. Choose a file whose name ends in .daykeep.',
   newerVersion: 'This backup was made by a newer version of Daykeep. Update the app and try again.',
   truncated: 'This backup is cut short. Copy or download the whole file again.',
-  damaged: 'This backup is damaged or was changed. Try another copy or an earlier backup.',
+  damaged: 'This backup is damaged. Try another copy or an earlier backup.',
 };
 
 const ADVICE_BY_FILE_REASON: Partial<Record<FileErrorReason, string>> = {
@@ -26,5 +26,5 @@ export function getBackupErrorMessage(error: unknown, storageMessage: string): s
   const unlistedCount = documentTitles.length - lines.length;
   if (unlistedCount > 0) lines.push(`and ${unlistedCount} more`);
   const advice = ADVICE_BY_FILE_REASON[reason] ?? 'Check your connection and free space.';
-  return ['These files aren’t on this phone:', ...lines, advice].join('\n');
+  return ['These files aren’t on this phone:', ...lines, '', advice].join('\n');
 }

@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { setUpTestDevice } from '../../../../../dev/setUpTestDevice';
-import { TEST_KEYS } from '../../../../../dev/testLogins';
+import { TEST_KEY_BUNDLE, TEST_KEYS } from '../../../../../dev/testLogins';
 import { enrollBiometrics, eraseDevice, openDevice } from './Device';
 
 describe('openDevice', () => {
@@ -62,4 +62,15 @@ describe('eraseDevice', () => {
 
     expect([...services.secureStore.items.keys()]).toEqual(['storeKey']);
   });
+});
+
+test('opening another key bundle does not end the wait on the first', async () => {
+  const device = await openDevice(createFakeServices());
+  const throttle = device.getAppPasswordThrottle(TEST_KEY_BUNDLE);
+  for (let count = 0; count < 5; count++) await throttle.attempt(async () => null);
+  const otherBundle = { ...TEST_KEY_BUNDLE, wrappedSyncKey: 'b3RoZXI=' };
+
+  await device.getAppPasswordThrottle(otherBundle).attempt(async () => true);
+
+  expect(device.getAppPasswordThrottle(TEST_KEY_BUNDLE).getRemainingWaitMs()).toBe(30_000);
 });

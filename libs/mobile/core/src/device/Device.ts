@@ -1,4 +1,4 @@
-import type { PinHash, SecretKey } from '../keys';
+import type { KeyBundle, PinHash, SecretKey } from '../keys';
 import type {
   AppearanceSetting,
   BiometricOutcome,
@@ -38,7 +38,8 @@ export interface Device {
   storeKey: string;
   settings: StoredValue<DeviceSettings>;
   pinThrottle: AttemptThrottle;
-  appPasswordThrottle: AttemptThrottle;
+  /** One for each bundle, so that opening another one does not end the wait on this device's own. */
+  getAppPasswordThrottle(bundle: KeyBundle): AttemptThrottle;
 }
 
 /** Rejects, and changes nothing, when an existing store cannot be opened. */
@@ -54,12 +55,18 @@ export async function openDevice(services: PlatformServices): Promise<Device> {
     timeoutMin: 5,
     appearance: 'system',
   });
+  const throttlesByKey = new Map<string, AttemptThrottle>();
   return {
     storage,
     storeKey,
     settings,
     pinThrottle: new AttemptThrottle(storage, 'pinThrottle', clock),
-    appPasswordThrottle: new AttemptThrottle(storage, 'appPasswordThrottle', clock),
+    getAppPasswordThrottle({ wrappedSyncKey }) {
+      const key = `appPasswordThrottle/${wrappedSyncKey}`;
+      const throttle = throttlesByKey.get(key) ?? new AttemptThrottle(storage, key, clock);
+      throttlesByKey.set(key, throttle);
+      return throttle;
+    },
   };
 }
 

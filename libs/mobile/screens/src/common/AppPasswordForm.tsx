@@ -13,7 +13,7 @@ interface AppPasswordFormProps {
   onVerified: (keys: OwnerKeys, appPassword: string) => void | Promise<void>;
 }
 
-/** Asks for the app password of `bundle`. All wrong guesses on a device share one throttle. */
+/** Asks for the app password of `bundle`. Wrong guesses are throttled. */
 export function AppPasswordForm({
   bundle,
   label = 'App password',
@@ -21,7 +21,7 @@ export function AppPasswordForm({
   onVerified,
 }: AppPasswordFormProps): ReactNode {
   const { crypto, haptics } = usePlatformServices();
-  const { appPasswordThrottle } = useDevice().device;
+  const appPasswordThrottle = useDevice().device.getAppPasswordThrottle(bundle);
   const waitSeconds = useThrottleWait(appPasswordThrottle);
   const [appPassword, setAppPassword] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);

@@ -4,7 +4,7 @@ import { createTextDocument } from '@daykeep/state/vault';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { FakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { TEST_KEYS } from '../../../../../dev/testLogins';
+import { TEST_KEY_BUNDLE, TEST_KEYS } from '../../../../../dev/testLogins';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
@@ -71,7 +71,9 @@ test('a phone with no enrolled biometrics left asks for the app password', async
 test('five wrong app passwords disable the unlock', async () => {
   await openVault(async (database, services) => {
     await seedSafe(database, services);
-    const { appPasswordThrottle } = await openDevice(services);
+    const appPasswordThrottle = (await openDevice(services)).getAppPasswordThrottle(
+      TEST_KEY_BUNDLE,
+    );
     for (let count = 0; count < 4; count++) await appPasswordThrottle.attempt(async () => null);
   });
   await pressControl(/^Safe/);

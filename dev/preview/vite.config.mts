@@ -30,9 +30,19 @@ export default defineConfig(({ command }) => {
     cacheDir: getPath('../../.cache/vite'),
     appType: 'mpa',
     clearScreen: false,
-    plugins: [createWorkletsPlugin(workletsCacheDirectory), react()],
+    plugins: [
+      createWorkletsPlugin(workletsCacheDirectory),
+      react({ jsxImportSource: 'preview-jsx' }),
+    ],
     define,
-    resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+    resolve: {
+      extensions,
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        // Adds the system's text size, which react-native-web lacks.
+        { find: 'preview-jsx', replacement: getPath('jsx') },
+      ],
+    },
     optimizeDeps: {
       rolldownOptions: {
         ...libraryOptions,

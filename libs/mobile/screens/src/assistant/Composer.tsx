@@ -7,6 +7,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { ChipScroller } from '../common/ChipScroller';
 
 const QUICK_REQUESTS = [
   { intent: 'plan', label: 'Plan my day', icon: Sun, iconColor: 'amber' },
@@ -31,10 +33,12 @@ export function Composer({ isBusy, onSubmit }: ComposerProps): ReactNode {
     if (canSend && (await onSubmit({ intent: 'free', text }))) setDraft('');
   }
 
+  // With large text, wrapped chips would take a line each from the conversation.
+  const ChipContainer = useWindowDimensions().fontScale > 1.3 ? ChipScroller : ChipGroup;
   return (
     <>
       {draft === '' && (
-        <ChipGroup>
+        <ChipContainer label="Suggestions">
           {QUICK_REQUESTS.map(({ intent, ...chipProps }) => (
             <Chip
               key={intent}
@@ -43,7 +47,7 @@ export function Composer({ isBusy, onSubmit }: ComposerProps): ReactNode {
               onPress={() => onSubmit({ intent, text: chipProps.label })}
             />
           ))}
-        </ChipGroup>
+        </ChipContainer>
       )}
       <TextField
         label="Ask about your day"

@@ -2,7 +2,7 @@ import { Card, Icon, Text, type ColorName, type IconComponent } from '@daykeep/u
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-const MIN_TILE_WIDTH = 88;
+const MIN_TILE_WIDTH = 84;
 const VALUE_CHARACTER_WIDTH = 20;
 
 interface StatisticTileProps {

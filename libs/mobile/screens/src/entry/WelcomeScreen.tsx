@@ -28,9 +28,9 @@ export function WelcomeScreen({
           <Button label="Use offline only" variant="secondary" onPress={onUseOffline} />
           <Button label="Restore from a backup" variant="text" size="small" onPress={onRestore} />
           <Touchable onPress={onOpenPrivacy} style={styles.privacy}>
-            <Text variant="caption" color="textMuted" align="center">
+            <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
               {PRIVACY_SUMMARY}{' '}
-              <Text variant="caption" weight="semibold" color="accent">
+              <Text variant="caption" weight="semibold" color="accent" maxFontSizeMultiplier={1.3}>
                 Privacy
               </Text>
             </Text>

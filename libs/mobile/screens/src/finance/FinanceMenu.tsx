@@ -5,8 +5,8 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
+import { useImportAction } from '../common/ImportLink';
 import { useAppNavigation } from '../navigation/hooks';
-import { useImportAction } from './parts/ImportStatementLink';
 
 interface FinanceMenuProps {
   month: string;
@@ -25,7 +25,7 @@ export function FinanceMenu({ month, ...sheetProps }: FinanceMenuProps): ReactNo
       onPress: () => navigation.navigate('Budgets', { month }),
     },
     { label: 'Categories', icon: Tags, onPress: () => navigation.navigate('Categories') },
-    { ...useImportAction(), icon: FileDown },
+    { ...useImportAction('statement'), icon: FileDown },
   ];
   return <ActionSheet title="Finance" actions={actions} {...sheetProps} />;
 }

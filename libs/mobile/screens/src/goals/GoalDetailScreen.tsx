@@ -12,7 +12,7 @@ import {
   Text,
 } from '@daykeep/ui';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
@@ -40,7 +40,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
 
   const actions = (
     <>
-      <IconButton icon={Trash2} label="Delete goal" onPress={deleteGoal} />
+      <IconButton icon={Trash} label="Delete goal" onPress={deleteGoal} />
       <HeaderButton label="Edit" onPress={() => navigation.navigate('GoalEditor', { goalId })} />
     </>
   );

@@ -7,20 +7,19 @@ import {
   getCatalogIcon,
   HeaderButton,
   Icon,
+  IconButton,
   IconTile,
-  Inline,
   ListRow,
   RowGroup,
   Screen,
   ScrollBody,
   Section,
-  Stack,
-  Text,
 } from '@daykeep/ui';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { DetailHeading } from '../common/DetailHeading';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useDeleteWithUndo, useUndoableWrite } from '../common/useUndoableWrite';
 import { useAppNavigation, useBackAction } from '../navigation/hooks';
@@ -39,31 +38,33 @@ export function HabitDetailScreen({ route }: ScreenProps<'HabitDetail'>): ReactN
 function HabitDetail({ habit }: { habit: Habit }): ReactNode {
   const navigation = useAppNavigation();
   const back = useBackAction();
+  const deleteWithUndo = useDeleteWithUndo();
   const { formatTime } = useFormatter();
   const history = useCheckHistory(habit.id);
   const scheduleLabel = useScheduleLabel(habit);
   const reminderLabel = habit.reminderTime && ` · Reminder at ${formatTime(habit.reminderTime)}`;
-  const editButton = (
-    <HeaderButton
-      label="Edit"
-      onPress={() => navigation.navigate('HabitEditor', { habitId: habit.id })}
-    />
+
+  function deleteHabit(): void {
+    if (deleteWithUndo('habit', habit.id, 'Habit deleted')) navigation.goBack();
+  }
+
+  const actions = (
+    <>
+      <IconButton icon={Trash} label="Delete habit" onPress={deleteHabit} />
+      <HeaderButton
+        label="Edit"
+        onPress={() => navigation.navigate('HabitEditor', { habitId: habit.id })}
+      />
+    </>
   );
   return (
-    <Screen header={{ title: habit.title, variant: 'detail', back, actions: editButton }}>
+    <Screen header={{ title: habit.title, variant: 'detail', back, actions }}>
       <ScrollBody>
-        <Inline gap="md">
-          <IconTile icon={getCatalogIcon(habit.icon)} color={habit.color} size={52} />
-          <Stack gap="none" flex={1}>
-            <Text role="heading" variant="titleLarge">
-              {habit.title}
-            </Text>
-            <Text variant="small" color="textMuted">
-              {scheduleLabel}
-              {reminderLabel}
-            </Text>
-          </Stack>
-        </Inline>
+        <DetailHeading
+          icon={<IconTile icon={getCatalogIcon(habit.icon)} color={habit.color} size={52} />}
+          title={habit.title}
+          subtitle={scheduleLabel + (reminderLabel ?? '')}
+        />
         {habit.archived && (
           <Banner icon={Archive} message="Archived. It stays off Home and sends no reminders." />
         )}
@@ -76,17 +77,15 @@ function HabitDetail({ habit }: { habit: Habit }): ReactNode {
             <TickGrid habit={habit} history={history} />
           </Card>
         </Section>
-        <HabitActions habit={habit} />
+        <ArchiveRow habit={habit} />
       </ScrollBody>
     </Screen>
   );
 }
 
-function HabitActions({ habit: { id, archived } }: { habit: Habit }): ReactNode {
-  const navigation = useAppNavigation();
+function ArchiveRow({ habit: { id, archived } }: { habit: Habit }): ReactNode {
   const records = useRecordRepository();
   const writeWithUndo = useUndoableWrite();
-  const deleteWithUndo = useDeleteWithUndo();
 
   function toggleArchived(): void {
     writeWithUndo(archived ? 'Habit restored' : 'Habit archived', () => {
@@ -95,22 +94,12 @@ function HabitActions({ habit: { id, archived } }: { habit: Habit }): ReactNode 
     });
   }
 
-  function deleteHabit(): void {
-    if (deleteWithUndo('habit', id, 'Habit deleted')) navigation.goBack();
-  }
-
   return (
     <RowGroup>
       <ListRow
         title={archived ? 'Restore habit' : 'Archive habit'}
         leading={<Icon icon={archived ? ArchiveRestore : Archive} color="textMuted" />}
         onPress={toggleArchived}
-      />
-      <ListRow
-        title="Delete habit"
-        titleColor="danger"
-        leading={<Icon icon={Trash2} color="danger" />}
-        onPress={deleteHabit}
       />
     </RowGroup>
   );

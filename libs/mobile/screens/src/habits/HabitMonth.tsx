@@ -8,16 +8,20 @@ import {
 } from '@daykeep/domain/habits';
 import { useAppSelector, useFormatter, useToday } from '@daykeep/state/app';
 import { selectWeekdays } from '@daykeep/state/habits';
-import { Card, IconButton, Inline, spacing, Text } from '@daykeep/ui';
+import { Card, IconButton, Inline, sizes, spacing, Text } from '@daykeep/ui';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLUMN_WIDTH_PERCENT, HabitDayCell } from './HabitDayCell';
 import { useSetHabitChecked } from './hooks';
 
+/** On a narrower screen the card spans the gutters, so that each day keeps its touch target. */
+const MIN_WIDTH_WITH_GUTTER = 7 * sizes.touchTarget + 2 * (spacing.gutter + spacing.xs);
+
 /** A month in which each day up to today can be checked. */
 export function HabitMonth({ habit, history }: { habit: Habit; history: CheckHistory }): ReactNode {
+  const { width } = useWindowDimensions();
   const today = useToday();
   const { formatDate } = useFormatter();
   const weekdays = useAppSelector(selectWeekdays);
@@ -28,7 +32,7 @@ export function HabitMonth({ habit, history }: { habit: Habit; history: CheckHis
   const dueWeekdayIndexes = getDueWeekdayIndexes(habit);
   const firstColumnIndex = weekdays.findIndex(({ index }) => index === days[0]?.weekdayIndex);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, width < MIN_WIDTH_WITH_GUTTER && styles.fullWidth]}>
       <Inline gap="none">
         <Text role="heading" weight="semibold" aria-live="polite" style={styles.title}>
           {formatDate(month, 'monthYear')}
@@ -72,6 +76,12 @@ export function HabitMonth({ habit, history }: { habit: Habit; history: CheckHis
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xs, paddingBottom: spacing.sm },
+  fullWidth: {
+    marginHorizontal: -spacing.gutter,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   title: { flex: 1, paddingLeft: spacing.md },
   weekday: { flex: 1, paddingVertical: spacing.xs },
 });

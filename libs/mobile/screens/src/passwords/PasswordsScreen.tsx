@@ -21,8 +21,9 @@ import Import from 'lucide-react-native/icons/import';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
+import { ImportLink, useImportAction } from '../common/ImportLink';
+import { NoMatchesState } from '../common/NoMatchesState';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 import { useLock } from '../lock/LockContext';
 import { useAppNavigation, useBackAction } from '../navigation/hooks';
@@ -62,26 +63,19 @@ function PasswordListView({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
     [list, query],
   );
   const hasEntries = list !== null && list.entries.length > 0;
-  const importAction = {
-    label: 'Import passwords',
-    onPress: () => navigation.navigate('Import', { kind: 'passwords' }),
-  };
+  const importAction = useImportAction('passwords');
 
   const emptyState = hasEntries ? (
-    <EmptyState
-      icon={SearchX}
-      color="slate"
-      title="No matching passwords"
-      message="Try a title, a username or a site."
-    />
+    <NoMatchesState pluralNoun="passwords" />
   ) : (
     <EmptyState
       icon={KeyRound}
       color="secure"
       title="No passwords yet"
       message="Add one, or bring them over from your browser or password manager."
-      action={importAction}
-    />
+    >
+      <ImportLink kind="passwords" />
+    </EmptyState>
   );
   return (
     <Screen

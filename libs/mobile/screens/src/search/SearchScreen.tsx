@@ -10,9 +10,9 @@ import {
   type ListSection,
 } from '@daykeep/ui';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NoMatchesState } from '../common/NoMatchesState';
 import { TransactionRow } from '../finance/transactions/TransactionRow';
 import { useBackAction } from '../navigation/hooks';
 import { RESULT_KINDS } from './resultKinds';
@@ -65,7 +65,9 @@ export function SearchScreen(): ReactNode {
           )
         }
         footer={hasQuery && !isComplete && <SkeletonRows />}
-        empty={hasQuery ? isComplete && <NoResults query={query} /> : <SearchIntroduction />}
+        empty={
+          hasQuery ? isComplete && <NoMatchesState pluralNoun="items" /> : <SearchIntroduction />
+        }
       />
     </Screen>
   );
@@ -77,17 +79,6 @@ function SearchIntroduction(): ReactNode {
       icon={Search}
       title="Find anything"
       message="Search tasks, events, notes, transactions, goals, habits and document titles. Passwords and locked content are never searched."
-    />
-  );
-}
-
-function NoResults({ query }: { query: string }): ReactNode {
-  return (
-    <EmptyState
-      icon={SearchX}
-      color="slate"
-      title="No results"
-      message={`Nothing matches “${query}”. Check the spelling or try fewer words.`}
     />
   );
 }

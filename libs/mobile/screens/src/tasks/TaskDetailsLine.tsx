@@ -8,7 +8,7 @@ import {
   type Task,
 } from '@daykeep/domain/tasks';
 import { useFormatter, useRecord, useToday } from '@daykeep/state/app';
-import { ColorDot, Icon, Inline, Text } from '@daykeep/ui';
+import { ColorDot, Icon, Inline, spacing, Text } from '@daykeep/ui';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
@@ -46,6 +46,7 @@ export function TaskDetailsLine({
           Doing
         </Text>
       )}
+      {isDoing && dueText ? <Separator /> : null}
       {dueText ? (
         <Text
           variant="caption"
@@ -76,6 +77,14 @@ export function TaskDetailsLine({
   );
 }
 
+function Separator(): ReactNode {
+  return (
+    <Text aria-hidden variant="caption" color="textMuted" style={styles.separator}>
+      ·
+    </Text>
+  );
+}
+
 function formatDueText(
   dueAt: string,
   listDate: string | undefined,
@@ -89,5 +98,6 @@ function formatDueText(
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
+  separator: { marginHorizontal: -spacing.xs },
   shrinkable: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -10,8 +10,8 @@ import FolderPen from 'lucide-react-native/icons/folder-pen';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
+import { NoMatchesState } from '../common/NoMatchesState';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 import { useLock } from '../lock/LockContext';
 import { useAppNavigation, useBackAction } from '../navigation/hooks';
@@ -40,6 +40,11 @@ export function VaultScreen(): ReactNode {
     const items = filterDocuments(documents, { folderId, query });
     return [{ key: 'documents', title: formatCount(items.length, 'document'), items }];
   }, [documents, folderId, query]);
+
+  function clearFilters(): void {
+    setQuery('');
+    setSelectedFolderId(null);
+  }
 
   const actions = (
     <>
@@ -83,26 +88,20 @@ export function VaultScreen(): ReactNode {
             <UploadFailureBanner />
           </>
         }
-        empty={<NoDocuments folder={folder} isSearching={query.trim() !== ''} />}
+        empty={
+          query.trim() ? (
+            <NoMatchesState pluralNoun="documents" onClearFilters={folder && clearFilters} />
+          ) : (
+            <NoDocuments folder={folder} />
+          )
+        }
       />
       {folderSheet}
     </Screen>
   );
 }
 
-function NoDocuments({
-  folder,
-  isSearching,
-}: {
-  folder?: Folder;
-  isSearching: boolean;
-}): ReactNode {
-  if (isSearching) {
-    const message = folder ? 'Try another word, or search in All.' : 'Try another word.';
-    return (
-      <EmptyState icon={SearchX} color="slate" title="No matching documents" message={message} />
-    );
-  }
+function NoDocuments({ folder }: { folder?: Folder }): ReactNode {
   return (
     <EmptyState
       icon={folder ? FolderOpen : FolderLock}

@@ -18,14 +18,15 @@ interface EmptyStateProps {
   action?: Action;
 }
 
-/** Fills a screen or list that has nothing to show. */
+/** Fills a screen or list that has nothing to show. `children` follow the action. */
 export function EmptyState({
   icon,
   color = 'accent',
   title,
   message,
   action,
-}: EmptyStateProps): ReactNode {
+  children,
+}: EmptyStateProps & { children?: ReactNode }): ReactNode {
   return (
     <Stack gap="lg" align="center" justify="center" style={styles.state}>
       <IconTile icon={icon} color={color} size={72} shape="circle" />
@@ -39,7 +40,12 @@ export function EmptyState({
           </Text>
         ) : null}
       </Stack>
-      {action && <Button {...action} variant="secondary" size="small" />}
+      {(action || children) && (
+        <Stack gap="xs" align="center">
+          {action && <Button {...action} variant="secondary" size="small" />}
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../controls/Button';
+import { RowGroup } from '../lists/RowGroup';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
@@ -38,6 +39,18 @@ export function ConfirmDialog({
     setResult((current) => current ?? { value });
   }
 
+  // Several choices form a plain list, so that none looks like the default.
+  const choiceButtons = choices.map(({ value, label, isDestructive }) => (
+    <Button
+      key={value}
+      label={label}
+      {...(choices.length > 1
+        ? { variant: 'text', color: isDestructive ? 'danger' : 'text' }
+        : { variant: isDestructive ? 'danger' : 'primary' })}
+      onPress={() => choose(value)}
+    />
+  ));
+
   return (
     <ModalLayer
       label={title}
@@ -64,14 +77,7 @@ export function ConfirmDialog({
             ) : null}
           </Stack>
           <Stack gap="sm">
-            {choices.map(({ value, label, isDestructive }) => (
-              <Button
-                key={value}
-                label={label}
-                variant={isDestructive ? 'danger' : 'primary'}
-                onPress={() => choose(value)}
-              />
-            ))}
+            {choices.length > 1 ? <RowGroup>{choiceButtons}</RowGroup> : choiceButtons}
             <Button label={cancelLabel} variant="secondary" onPress={() => choose(null)} />
           </Stack>
         </ScrollView>

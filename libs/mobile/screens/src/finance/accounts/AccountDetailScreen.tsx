@@ -6,12 +6,12 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
+import { ImportLink } from '../../common/ImportLink';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { AddTransactionButton } from '../parts/AddTransactionButton';
 import { BalanceCard } from '../parts/BalanceCard';
-import { useImportAction } from '../parts/ImportStatementLink';
 import { SearchResultsBody } from '../transactions/SearchResultsBody';
 import { AccountMenu } from './AccountMenu';
 
@@ -19,7 +19,6 @@ export function AccountDetailScreen({ route }: ScreenProps<'AccountDetail'>): Re
   const { accountId } = route.params;
   const navigation = useAppNavigation();
   const back = useBackAction();
-  const importAction = useImportAction();
   const account = useRecord('account', accountId);
   const balanceCents = useAppSelector((state) => selectAccountBalanceCents(state, accountId));
   const filter = useMemo(() => ({ accountIds: [accountId] }), [accountId]);
@@ -70,8 +69,9 @@ export function AccountDetailScreen({ route }: ScreenProps<'AccountDetail'>): Re
             icon={Receipt}
             title="No transactions yet"
             message="Money that enters or leaves this account shows here."
-            action={importAction}
-          />
+          >
+            <ImportLink kind="statement" />
+          </EmptyState>
         }
       />
       <AccountMenu

@@ -11,11 +11,11 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { ImportLink } from '../../common/ImportLink';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/hooks';
 import { BalanceCard } from '../parts/BalanceCard';
 import { Figure } from '../parts/Figure';
-import { ImportStatementLink } from '../parts/ImportStatementLink';
 import { MoneyText } from '../parts/MoneyText';
 
 export function AccountsView({ viewSwitcher }: { viewSwitcher: ReactNode }): ReactNode {
@@ -65,15 +65,11 @@ export function AccountsView({ viewSwitcher }: { viewSwitcher: ReactNode }): Rea
           title="No accounts yet"
           message="Add a bank account, a card or cash to follow its balance."
           action={addAction}
-        />
+        >
+          <ImportLink kind="statement" />
+        </EmptyState>
       }
-      footer={
-        hasAccounts ? (
-          <Button {...addAction} icon={Plus} variant="text" size="small" />
-        ) : (
-          <ImportStatementLink />
-        )
-      }
+      footer={hasAccounts && <Button {...addAction} icon={Plus} variant="text" size="small" />}
     />
   );
 }

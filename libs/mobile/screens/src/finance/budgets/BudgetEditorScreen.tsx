@@ -1,12 +1,11 @@
-import { addLocalMonths } from '@daykeep/domain/dates';
 import { budgetLimitSchema, budgetSchema, findBudget } from '@daykeep/domain/finance';
-import { createAmountTextSchema, formatAmountInput } from '@daykeep/domain/money';
+import { createAmountTextSchema, formatAmountInput, parseAmountCents } from '@daykeep/domain/money';
 import { useAppSelector, useFormatter, useRecordRepository, useRuntime } from '@daykeep/state/app';
-import { selectMonthSummary, setBudget } from '@daykeep/state/finance';
+import { selectCategory, selectMonthSummary, setBudget } from '@daykeep/state/finance';
 import { Field, FormBody, RowGroup } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { EditorScreen } from '../../common/EditorScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
@@ -15,7 +14,7 @@ import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { CategoryPickerRow } from '../categories/CategoryPickerRow';
 import { FormAmountField } from '../parts/AmountField';
-import { Figure } from '../parts/Figure';
+import { CategorySpending } from './CategorySpending';
 
 export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>): ReactNode {
   const { month } = route.params;
@@ -39,6 +38,8 @@ export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>): Reac
     },
   });
   const { field, fieldState } = useController({ control, name: 'categoryId' });
+  const category = useAppSelector((state) => selectCategory(state, field.value));
+  const typedLimitCents = parseAmountCents(useWatch({ control, name: 'limit' }), decimalSeparator);
   const writeAndClose = useWriteAndClose(formState.isDirty);
 
   function writeLimit(categoryId: string, limitCents: number | null): void {
@@ -82,19 +83,10 @@ export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>): Reac
           selectTextOnFocus
           onSubmitEditing={() => void saveBudget()}
         />
-        <PreviousSpending month={addLocalMonths(month, -1)} categoryId={field.value} />
+        {category && (
+          <CategorySpending category={category} month={month} limitCents={typedLimitCents ?? 0} />
+        )}
       </FormBody>
     </EditorScreen>
-  );
-}
-
-function PreviousSpending({ month, categoryId }: { month: string; categoryId: string }): ReactNode {
-  const { formatDate } = useFormatter();
-  const { spendingByCategory } = useAppSelector((state) => selectMonthSummary(state, month));
-  const spending = spendingByCategory.find(({ category }) => category?.id === categoryId);
-  return (
-    spending && (
-      <Figure label={`Spent in ${formatDate(month, 'month')}`} amountCents={spending.amountCents} />
-    )
   );
 }

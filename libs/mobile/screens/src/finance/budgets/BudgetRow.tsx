@@ -10,7 +10,7 @@ export function BudgetRow({
   onPress,
 }: {
   budget: CategoryBudget;
-  onPress: () => void;
+  onPress?: () => void;
 }): ReactNode {
   const { category, limitCents, spentCents, remainingCents } = budget;
   const { formatMoney } = useFormatter();

@@ -10,10 +10,10 @@ import { selectMonthSummary } from '@daykeep/state/finance';
 import { EmptyRow, ListRow, SectionListBody } from '@daykeep/ui';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactNode } from 'react';
+import { ImportLink } from '../../common/ImportLink';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/hooks';
 import { CategoryIcon, NO_CATEGORY_LABEL } from '../parts/CategoryIcon';
-import { ImportStatementLink } from '../parts/ImportStatementLink';
 import { MoneyText } from '../parts/MoneyText';
 import type { MonthSwitcherProps } from '../parts/MonthSwitcher';
 import { BudgetRow } from './BudgetRow';
@@ -79,7 +79,7 @@ export function BudgetsView({
           )}
         </>
       }
-      empty={<ImportStatementLink />}
+      empty={<ImportLink kind="statement" />}
     />
   );
 }

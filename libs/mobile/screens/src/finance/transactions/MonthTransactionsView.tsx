@@ -3,8 +3,8 @@ import { selectMonthTransactions } from '@daykeep/state/finance';
 import { EmptyState } from '@daykeep/ui';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
+import { ImportLink } from '../../common/ImportLink';
 import { MonthCard } from '../budgets/MonthCard';
-import { useImportAction } from '../parts/ImportStatementLink';
 import type { MonthSwitcherProps } from '../parts/MonthSwitcher';
 import { TransactionsByDayBody } from './TransactionsByDayBody';
 
@@ -13,7 +13,6 @@ export function MonthTransactionsView({
   ...monthProps
 }: MonthSwitcherProps & { viewSwitcher: ReactNode }): ReactNode {
   const { formatDate } = useFormatter();
-  const importAction = useImportAction();
   const transactions = useAppSelector((state) => selectMonthTransactions(state, monthProps.month));
   return (
     <TransactionsByDayBody
@@ -29,8 +28,9 @@ export function MonthTransactionsView({
           icon={Receipt}
           title={`No transactions in ${formatDate(monthProps.month, 'month')}`}
           message="Add one, or import them from your bank."
-          action={importAction}
-        />
+        >
+          <ImportLink kind="statement" />
+        </EmptyState>
       }
     />
   );

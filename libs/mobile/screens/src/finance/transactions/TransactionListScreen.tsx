@@ -2,18 +2,18 @@ import { formatCount } from '@daykeep/domain/text';
 import { useFormatter } from '@daykeep/state/app';
 import { useTransactionSearch } from '@daykeep/state/finance';
 import { EmptyState, Inline, Screen, SearchField, Text } from '@daykeep/ui';
-import SearchX from 'lucide-react-native/icons/search-x';
+import Receipt from 'lucide-react-native/icons/receipt';
 import { useState, type ReactNode } from 'react';
+import { ImportLink } from '../../common/ImportLink';
+import { NoMatchesState } from '../../common/NoMatchesState';
 import { useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
-import { useImportAction } from '../parts/ImportStatementLink';
 import { FilterBar } from './FilterBar';
 import { SearchResultsBody } from './SearchResultsBody';
 
 export function TransactionListScreen({ route }: ScreenProps<'TransactionList'>): ReactNode {
   const { title, focusesSearch } = route.params;
   const back = useBackAction();
-  const importAction = useImportAction();
   const { formatMoney } = useFormatter();
   const [filter, setFilter] = useState(route.params.filter);
   const result = useTransactionSearch(filter);
@@ -48,13 +48,13 @@ export function TransactionListScreen({ route }: ScreenProps<'TransactionList'>)
       )}
     </>
   );
-  const emptyProps = isFiltered
-    ? {
-        title: 'No transactions match',
-        message: 'Try another word or fewer filters.',
-        action: { label: 'Show all transactions', onPress: () => setFilter({}) },
-      }
-    : { title: 'No transactions yet', message: 'Those you add show here.', action: importAction };
+  const emptyState = isFiltered ? (
+    <NoMatchesState pluralNoun="transactions" onClearFilters={() => setFilter({})} />
+  ) : (
+    <EmptyState icon={Receipt} title="No transactions yet" message="Those you add show here.">
+      <ImportLink kind="statement" />
+    </EmptyState>
+  );
 
   // The title usually names a category, and would mislead once other categories are chosen.
   const hasRouteCategories = filter.categoryIds === route.params.filter.categoryIds;
@@ -62,12 +62,7 @@ export function TransactionListScreen({ route }: ScreenProps<'TransactionList'>)
     <Screen
       header={{ title: hasRouteCategories ? title : 'Transactions', variant: 'compact', back }}
     >
-      <SearchResultsBody
-        filter={filter}
-        result={result}
-        header={header}
-        empty={<EmptyState icon={SearchX} color="slate" {...emptyProps} />}
-      />
+      <SearchResultsBody filter={filter} result={result} header={header} empty={emptyState} />
     </Screen>
   );
 }

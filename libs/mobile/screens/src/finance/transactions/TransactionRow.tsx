@@ -8,7 +8,7 @@ import {
 } from '@daykeep/domain/finance';
 import { useAppSelector, useFormatter, useRecord } from '@daykeep/state/app';
 import { selectCategoryIndex } from '@daykeep/state/finance';
-import { IconTile, ListRow } from '@daykeep/ui';
+import { IconTile, ListRow, Text } from '@daykeep/ui';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Scale from 'lucide-react-native/icons/scale';
 import Split from 'lucide-react-native/icons/split';
@@ -18,6 +18,9 @@ import { openRecord } from '../../navigation/openRecord';
 import { DELETED_ACCOUNT_LABEL } from '../accounts/AccountPickerRow';
 import { CategoryIcon, NO_CATEGORY_LABEL } from '../parts/CategoryIcon';
 import { MoneyText } from '../parts/MoneyText';
+
+/** A larger amount would squeeze the title on a narrow phone, so it goes below. */
+const MAX_TRAILING_AMOUNT_CENTS = 99_999_999;
 
 interface TransactionRowProps {
   transaction: Transaction;
@@ -69,19 +72,29 @@ export const TransactionRow = memo(function TransactionRow({
     return <IconTile icon={isTransfer ? ArrowLeftRight : Scale} color="slate" />;
   }
 
+  const isAmountBelow = Math.abs(amountCents) > MAX_TRAILING_AMOUNT_CENTS;
+  const amount = (
+    <MoneyText
+      variant="small"
+      amountCents={amountCents}
+      showsPlusSign={showsPlusSign}
+      color={categories.length > 0 ? flowColor : 'textMuted'}
+    />
+  );
+  const subtitleWithAmount = isAmountBelow && (
+    <>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
+        {subtitle}
+      </Text>
+      {amount}
+    </>
+  );
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      subtitle={subtitleWithAmount || subtitle}
       leading={renderIcon()}
-      trailing={
-        <MoneyText
-          variant="small"
-          amountCents={amountCents}
-          showsPlusSign={showsPlusSign}
-          color={categories.length > 0 ? flowColor : 'textMuted'}
-        />
-      }
+      trailing={!isAmountBelow && amount}
       onPress={() => openRecord(navigation, 'transaction', transaction.id)}
     />
   );

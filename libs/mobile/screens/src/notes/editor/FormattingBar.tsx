@@ -16,7 +16,7 @@ import ListTodo from 'lucide-react-native/icons/list-todo';
 import Quote from 'lucide-react-native/icons/quote';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import type { ReactNode } from 'react';
-import { ChipScroller } from '../ChipScroller';
+import { ChipScroller } from '../../common/ChipScroller';
 import type { BodyEditor } from './useBodyEditor';
 
 const FORMATS: { label: string; icon: IconComponent; apply(text: EditorText): EditorText }[] = [

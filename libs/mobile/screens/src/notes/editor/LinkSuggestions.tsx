@@ -4,7 +4,7 @@ import { Chip } from '@daykeep/ui';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ChipScroller } from '../ChipScroller';
+import { ChipScroller } from '../../common/ChipScroller';
 import type { BodyEditor } from './useBodyEditor';
 
 const SUGGESTION_LIMIT = 8;

@@ -4,7 +4,7 @@ import { useNoteCatalog } from '@daykeep/state/notes';
 import { Button, Chip, ChipGroup, Sheet, Stack, TextField } from '@daykeep/ui';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
-import { ChipScroller } from '../ChipScroller';
+import { ChipScroller } from '../../common/ChipScroller';
 
 const MAX_SUGGESTION_COUNT = 20;
 

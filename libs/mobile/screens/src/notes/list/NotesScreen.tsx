@@ -14,8 +14,9 @@ import {
 } from '@daykeep/ui';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
+import { ImportLink } from '../../common/ImportLink';
+import { NoMatchesState } from '../../common/NoMatchesState';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
@@ -69,23 +70,13 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode {
           color="amber"
           title="No notes yet"
           message="Write down ideas, lists and plans, and link them to each other."
-          action={{
-            label: 'Import notes',
-            onPress: () => navigation.navigate('Import', { kind: 'notes' }),
-          }}
-        />
+        >
+          <ImportLink kind="notes" />
+        </EmptyState>
       );
     }
     if (!groups) return <SkeletonRows />;
-    return (
-      <EmptyState
-        icon={SearchX}
-        color="slate"
-        title="No matching notes"
-        message="Try other words or another tag."
-        action={{ label: 'Show all notes', onPress: clearFilters }}
-      />
-    );
+    return <NoMatchesState pluralNoun="notes" onClearFilters={clearFilters} />;
   }
 
   return (

@@ -3,7 +3,7 @@ import { formatCount } from '@daykeep/domain/text';
 import { Chip, OptionSheet } from '@daykeep/ui';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
-import { ChipScroller } from '../ChipScroller';
+import { ChipScroller } from '../../common/ChipScroller';
 
 const MAX_CHIP_COUNT = 10;
 

@@ -5,6 +5,7 @@ import { Card, HeaderButton, IconButton, Screen, ScrollBody, Section, Text } fro
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { DetailHeading } from '../../common/DetailHeading';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useDeleteWithUndo } from '../../common/useUndoableWrite';
@@ -12,7 +13,6 @@ import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { VaultGate } from '../../unlock/VaultGate';
 import { ConflictCopyNotice } from '../../vault/ConflictCopyNotice';
-import { DetailHeading } from '../../vault/DetailHeading';
 import { EntryIcon } from '../EntryIcon';
 import { CredentialRows } from './CredentialRows';
 import { PasswordHistory } from './PasswordHistory';

@@ -2,6 +2,7 @@ import { usePlatformServices } from '@daykeep/core/platform';
 import { MAX_STEP_COUNT, type TaskDraft } from '@daykeep/domain/tasks';
 import {
   Checkbox,
+  Field,
   FieldError,
   Icon,
   IconButton,
@@ -31,24 +32,26 @@ export function ChecklistField(): ReactNode {
   }
 
   return (
-    <RowGroup>
-      {fields.map((field, index) => (
-        <StepRow
-          key={field.id}
-          index={index}
-          onInsertNext={() => insertStep(index + 1)}
-          onRemove={() => remove(index)}
-        />
-      ))}
-      {!isFull && (
-        <ListRow
-          title="Add a step"
-          titleColor="accent"
-          leading={<Icon icon={Plus} color="accent" />}
-          onPress={() => insertStep(fields.length)}
-        />
-      )}
-    </RowGroup>
+    <Field label="Steps">
+      <RowGroup>
+        {fields.map((field, index) => (
+          <StepRow
+            key={field.id}
+            index={index}
+            onInsertNext={() => insertStep(index + 1)}
+            onRemove={() => remove(index)}
+          />
+        ))}
+        {!isFull && (
+          <ListRow
+            title="Add a step"
+            titleColor="accent"
+            leading={<Icon icon={Plus} color="accent" />}
+            onPress={() => insertStep(fields.length)}
+          />
+        )}
+      </RowGroup>
+    </Field>
   );
 }
 

@@ -3,22 +3,19 @@ import { Field, SegmentedControl } from '@daykeep/ui';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { PRIORITY_LABELS, STATUS_OPTIONS } from '../taskLabels';
-import { ProjectField } from './ProjectField';
 
 const PRIORITY_OPTIONS = (['low', 'med', 'high'] as const).map((value) => ({
   value,
   label: PRIORITY_LABELS[value],
 }));
 
-/** A task's project, priority and status. */
+/** A task's priority and status. */
 export function ClassificationFields(): ReactNode {
   const { control } = useFormContext<TaskDraft>();
-  const projectId = useController({ control, name: 'projectId' }).field;
   const priority = useController({ control, name: 'priority' }).field;
   const status = useController({ control, name: 'status' }).field;
   return (
     <>
-      <ProjectField projectId={projectId.value} onChange={projectId.onChange} />
       <Field label="Priority">
         <SegmentedControl
           label="Priority"

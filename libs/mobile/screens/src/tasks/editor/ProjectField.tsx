@@ -1,19 +1,18 @@
+import type { TaskDraft } from '@daykeep/domain/tasks';
 import { useAppSelector } from '@daykeep/state/app';
 import { selectProjects } from '@daykeep/state/tasks';
 import { ColorDot, Icon, ListRow, OptionSheet, RowGroup } from '@daykeep/ui';
 import Folder from 'lucide-react-native/icons/folder';
 import { useState, type ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 const MAX_COUNT_WITHOUT_SEARCH = 12;
 
-interface ProjectFieldProps {
-  projectId: string | null;
-  onChange: (projectId: string | null) => void;
-}
-
 /** Renders nothing while there is no project to choose. */
-export function ProjectField({ projectId, onChange }: ProjectFieldProps): ReactNode {
+export function ProjectField(): ReactNode {
+  const { control } = useFormContext<TaskDraft>();
+  const { value: projectId, onChange } = useController({ control, name: 'projectId' }).field;
   const [isSheetVisible, setSheetVisible] = useState(false);
   const projects = useAppSelector(selectProjects).filter(
     ({ id, archived }) => !archived || id === projectId,

@@ -10,7 +10,7 @@ import {
   type TaskDraft,
 } from '@daykeep/domain/tasks';
 import { useToday } from '@daykeep/state/app';
-import { Chip, ChipGroup, RowGroup, Stack } from '@daykeep/ui';
+import { Chip, ChipGroup, Field, RowGroup } from '@daykeep/ui';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { DateTimeRow } from '../../common/DateTimeRow';
@@ -41,7 +41,7 @@ export function ScheduleFields({ loadedTask }: { loadedTask: Task | undefined })
   }
 
   return (
-    <Stack>
+    <Field label="When">
       <ChipGroup label="Due date shortcuts">
         {DATE_SHORTCUTS.map(({ label, dayOffset }) => {
           const date = addLocalDays(today, dayOffset);
@@ -87,6 +87,6 @@ export function ScheduleFields({ loadedTask }: { loadedTask: Task | undefined })
           />
         )}
       </RowGroup>
-    </Stack>
+    </Field>
   );
 }

@@ -20,6 +20,7 @@ import { useDeleteTask } from '../useDeleteTask';
 import { useSeriesScope } from '../useSeriesScope';
 import { ChecklistField } from './ChecklistField';
 import { ClassificationFields } from './ClassificationFields';
+import { ProjectField } from './ProjectField';
 import { ScheduleFields } from './ScheduleFields';
 
 interface TaskFormProps {
@@ -77,6 +78,7 @@ export function TaskForm({ loadedTask, initialDraft }: TaskFormProps): ReactNode
           style={styles.growingInput}
         />
         <FormProvider {...form}>
+          <ProjectField />
           <ChecklistField />
           <ScheduleFields loadedTask={loadedTask} />
           <ClassificationFields />

@@ -7,8 +7,8 @@ import {
 } from '@daykeep/state/tasks';
 import { EmptyState, Screen, SearchField } from '@daykeep/ui';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { NoMatchesState } from '../../common/NoMatchesState';
 import { useBackAction } from '../../navigation/hooks';
 import { TaskList } from './TaskList';
 
@@ -30,9 +30,11 @@ export function TaskSearchScreen(): ReactNode {
   useEffect(() => void prepareTaskSearch(openTasks), [openTasks]);
   useEffect(() => void prepareTaskSearch(doneTasks), [doneTasks]);
 
-  const emptyContent = deferredQuery
-    ? { icon: SearchX, title: 'No tasks found', message: 'Check the spelling or try another word.' }
-    : { icon: Search, title: 'Find any task', message: 'Search titles, notes and steps.' };
+  const emptyState = deferredQuery ? (
+    <NoMatchesState pluralNoun="tasks" />
+  ) : (
+    <EmptyState icon={Search} title="Find any task" message="Search titles, notes and steps." />
+  );
   return (
     <Screen header={{ title: 'Search', variant: 'compact', back }}>
       <TaskList
@@ -41,7 +43,7 @@ export function TaskSearchScreen(): ReactNode {
         header={
           <SearchField label="Search tasks" value={query} onChangeText={setQuery} autoFocus />
         }
-        empty={<EmptyState color="slate" {...emptyContent} />}
+        empty={emptyState}
       />
     </Screen>
   );

@@ -1,12 +1,12 @@
 import type { Task } from '@daykeep/domain/tasks';
 import { useAppSelector } from '@daykeep/state/app';
 import { selectRecordCount } from '@daykeep/state/records';
-import { Button, EmptyState, spacing } from '@daykeep/ui';
+import { EmptyState } from '@daykeep/ui';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Play from 'lucide-react-native/icons/play';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ImportLink } from '../../common/ImportLink';
 import { useAppNavigation } from '../../navigation/hooks';
 
 const CONTENT_BY_STATUS = {
@@ -29,23 +29,14 @@ export function TasksEmptyState({ status }: { status: Task['status'] }): ReactNo
   if (hasTasks || status !== 'todo')
     return <EmptyState color="teal" {...CONTENT_BY_STATUS[status]} />;
   return (
-    <>
-      <EmptyState
-        icon={SquareCheckBig}
-        color="teal"
-        title="No tasks yet"
-        message="Type one below as you would say it, like “Pay rent friday 9am”."
-        action={{ label: 'New task', onPress: () => navigation.navigate('TaskEditor') }}
-      />
-      <Button
-        label="Import from another app"
-        variant="text"
-        size="small"
-        style={styles.importLink}
-        onPress={() => navigation.navigate('Import', { kind: 'tasks' })}
-      />
-    </>
+    <EmptyState
+      icon={SquareCheckBig}
+      color="teal"
+      title="No tasks yet"
+      message="Type one below as you would say it, like “Pay rent friday 9am”."
+      action={{ label: 'New task', onPress: () => navigation.navigate('TaskEditor') }}
+    >
+      <ImportLink kind="tasks" />
+    </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ importLink: { alignSelf: 'center', marginTop: -spacing.xxl } });

@@ -7,7 +7,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useUndoableWrite } from '../../common/useUndoableWrite';
@@ -102,7 +102,7 @@ function ProjectDetail(props: { project: Project; onDelete: () => void }): React
           archived
             ? { label: 'Unarchive project', icon: ArchiveRestore, onPress: toggleArchived }
             : { label: 'Archive project', icon: Archive, onPress: toggleArchived },
-          { label: 'Delete project', icon: Trash2, isDestructive: true, onPress: onDelete },
+          { label: 'Delete project', icon: Trash, isDestructive: true, onPress: onDelete },
         ]}
       />
     </Screen>

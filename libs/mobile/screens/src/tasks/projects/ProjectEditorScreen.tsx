@@ -10,6 +10,7 @@ import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
+import { ProjectPreview } from './ProjectPreview';
 
 const projectFormSchema = projectSchema.pick({ name: true, color: true });
 
@@ -27,7 +28,7 @@ function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }):
   const records = useRecordRepository();
   const projects = useRecords('project');
   const attemptWrite = useAttemptWrite();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, watch } = useForm({
     resolver: zodResolver(projectFormSchema),
     defaultValues: {
       name: loadedProject?.name ?? '',
@@ -50,6 +51,7 @@ function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }):
       saveAction={{ label: 'Save project', onPress: saveProject }}
     >
       <FormBody>
+        <ProjectPreview name={watch('name').trim()} color={watch('color')} />
         <FormTextField
           control={control}
           name="name"

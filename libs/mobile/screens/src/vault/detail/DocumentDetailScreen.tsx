@@ -7,13 +7,13 @@ import { Button, HeaderButton, IconButton, OptionSheet, Screen, ScrollBody } fro
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { DetailHeading } from '../../common/DetailHeading';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useUndoableWrite } from '../../common/useUndoableWrite';
 import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { ConflictCopyNotice } from '../ConflictCopyNotice';
-import { DetailHeading } from '../DetailHeading';
 import { DocumentGate } from '../DocumentGate';
 import { DocumentIcon } from '../DocumentIcon';
 import { describeDocumentType } from '../documentLabels';

@@ -8,13 +8,17 @@ interface DetailHeadingProps {
   subtitle: string | null;
 }
 
-/** The heading of a document or a password entry. */
+/** The heading of a screen whose header has the `detail` variant. */
 export function DetailHeading({ icon, title, subtitle }: DetailHeadingProps): ReactNode {
   return (
     <Inline gap="md" style={styles.heading}>
       {icon}
       <Stack gap="none" flex={1}>
-        <Text role="heading" variant={title.length > 40 ? 'title' : 'titleLarge'}>
+        <Text
+          role="heading"
+          variant={title.length > 40 ? 'title' : 'titleLarge'}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -42,7 +42,7 @@ export class RunningPhone {
     const runtime = await startRuntime(services, device, database.instanceId);
     runtimes.push(runtime);
     services.notificationScheduler.subscribe((response) =>
-      applyReminderResponse(runtime.database.records, response, services.clock.now()),
+      applyReminderResponse(runtime.database, response, services.clock.now()),
     );
     await runBackgroundWork();
     return new RunningPhone(services, runtime);

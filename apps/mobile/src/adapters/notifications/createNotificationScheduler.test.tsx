@@ -20,6 +20,8 @@ const reminder = {
   actions: ['done', 'snooze'],
 };
 
+const expectedNotification = { id: 'task-1', fireAt: 900_000, data: { sourceId: '1' } };
+
 function createScheduler(store = new MemoryKeyValueStore()) {
   return createNotificationScheduler(store, { now: () => 1_000_000 });
 }
@@ -85,7 +87,7 @@ test('a subscriber receives a response at once', async () => {
 
   await pressInBackground('default');
 
-  expect(responses).toEqual([{ action: 'open', notification: reminder }]);
+  expect(responses).toEqual([{ action: 'open', notification: expectedNotification }]);
 });
 
 test('a response without a subscriber is delivered after a restart', async () => {
@@ -95,7 +97,20 @@ test('a response without a subscriber is delivered after a restart', async () =>
 
   const responses = collectResponses(createScheduler(store));
 
-  expect(responses).toEqual([{ action: 'done', notification: reminder }]);
+  expect(responses).toEqual([{ action: 'done', notification: expectedNotification }]);
+});
+
+test('a queued response holds neither the title nor the body', async () => {
+  const store = new MemoryKeyValueStore();
+  createScheduler(store);
+
+  await pressInBackground('done');
+
+  const storedText = store
+    .getAllKeys()
+    .map((key) => store.getString(key))
+    .join();
+  expect(storedText).not.toMatch(/Pay rent|Due at/);
 });
 
 test('a delivered response is not delivered again', async () => {
@@ -111,7 +126,7 @@ test('the press that launched the app is delivered', async () => {
 
   const response = await new Promise((resolve) => createScheduler().subscribe(resolve));
 
-  expect(response).toEqual({ action: 'open', notification: reminder });
+  expect(response).toEqual({ action: 'open', notification: expectedNotification });
 });
 
 test('a press reported twice is delivered once', async () => {

@@ -7,7 +7,7 @@ import type {
 import notifee, { EventType, type Event, type EventDetail } from '@notifee/react-native';
 import { createPermissionControls } from './createPermissionControls';
 import { createResponseQueue } from './createResponseQueue';
-import { toResponse } from './notifeeFormat';
+import { toPress } from './notifeeFormat';
 import { scheduleNotification } from './scheduleNotification';
 
 const SNOOZE_ID_PREFIX = 'snooze:';
@@ -33,12 +33,16 @@ export function createNotificationScheduler(
   const responseQueue = createResponseQueue(store);
 
   async function handlePress(detail: EventDetail): Promise<void> {
-    const response = toResponse(detail);
-    if (!response || !responseQueue.enqueue(response)) return;
+    const press = toPress(detail);
+    if (!press) return;
+    const { action, notification } = press;
+    // The queue's store is unencrypted, so the title and the body stay out of it.
+    const { id, fireAt, data } = notification;
+    if (!responseQueue.enqueue({ action, notification: { id, fireAt, data } })) return;
 
-    await notifee.cancelDisplayedNotification(response.notification.id);
-    if (response.action === 'snooze') {
-      await scheduleNotification(createSnoozedCopy(response.notification, clock.now()));
+    await notifee.cancelDisplayedNotification(id);
+    if (action === 'snooze') {
+      await scheduleNotification(createSnoozedCopy(notification, clock.now()));
     }
   }
 

@@ -52,11 +52,12 @@ export function toNotifeeNotification(notification: ScheduledNotification): Noti
   };
 }
 
+export interface NotificationPress extends NotificationResponse {
+  notification: ScheduledNotification;
+}
+
 /** Returns null for a notification that `toNotifeeNotification` did not build. */
-export function toResponse({
-  notification,
-  pressAction,
-}: EventDetail): NotificationResponse | null {
+export function toPress({ notification, pressAction }: EventDetail): NotificationPress | null {
   const json = notification?.data?.scheduledNotification;
   if (typeof json !== 'string') return null;
   const actionId = pressAction?.id;

@@ -6,14 +6,14 @@ export interface ScheduledNotification {
   body: string;
   /** Epoch milliseconds. Must be in the future. */
   fireAt: number;
-  /** Returned unchanged in the response. */
+  /** Returned unchanged in the response. Stored unencrypted, so it must hold no readable text. */
   data: Record<string, string>;
   actions: ('done' | 'snooze')[];
 }
 
 export interface NotificationResponse {
   action: 'open' | 'done' | 'snooze';
-  notification: ScheduledNotification;
+  notification: Pick<ScheduledNotification, 'id' | 'fireAt' | 'data'>;
 }
 
 export interface NotificationScheduler {

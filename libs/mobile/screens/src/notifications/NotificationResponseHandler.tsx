@@ -18,7 +18,7 @@ export function NotificationResponseHandler(): ReactNode {
   useEffect(
     () =>
       services.notificationScheduler.subscribe((response) => {
-        attemptWrite(() => applyReminderResponse(database.records, response, services.clock.now()));
+        attemptWrite(() => applyReminderResponse(database, response, services.clock.now()));
         if (response.action === 'open') setTappedTarget(parseReminderId(response.notification.id));
       }),
     [attemptWrite, database, services],

@@ -1,3 +1,4 @@
+import type { LocalDatabase } from '@daykeep/core/database';
 import type { NotificationPermission, ScheduledNotification } from '@daykeep/core/platform';
 import type { RecordRepository } from '@daykeep/core/records';
 import {
@@ -16,6 +17,7 @@ import { selectFormatter, selectLocale, type Formatter } from '../environment';
 import { memoizeByIdentity } from '../records';
 import type { RemindersState } from './ReminderSource';
 import { findReminderSource } from './reminderSources';
+import { encryptReminderText } from './reminderTextCipher';
 
 /** Android allows 50. The other two leave room for a snooze while the app is not running. */
 export const MAX_SCHEDULED_COUNT = 48;
@@ -28,10 +30,10 @@ const getIdsScheduledSinceLaunch = memoizeByIdentity<RecordRepository, Set<strin
   () => new Set(),
 );
 
-/** Takes the reminder as JSON, so that an unchanged one needs no `Intl` or HMAC call after an edit. */
+/** Takes the reminder as JSON, so that an unchanged one needs no `Intl` or crypto call after an edit. */
 const createScheduledNotification = weakMapMemoize(
   (
-    records: RecordRepository,
+    database: LocalDatabase,
     formatter: Formatter,
     timeZone: string,
     reminderJson: string,
@@ -40,13 +42,16 @@ const createScheduledNotification = weakMapMemoize(
     const { title, fireAt, sourceType, isRepeating } = reminder;
     const body = formatReminderBody(reminder, formatter, toWallClock(fireAt, timeZone).date);
     return {
-      id: formatReminderId(reminder, records.deriveId('notification', [title, body])),
+      id: formatReminderId(reminder, database.records.deriveId('notification', [title, body])),
       title,
       body,
       fireAt,
       data: {
         isRepeating: String(isRepeating),
-        recordBody: formatReminderBody(reminder, formatter),
+        textCipher: encryptReminderText(database, {
+          title,
+          body: formatReminderBody(reminder, formatter),
+        }),
       },
       actions: findReminderSource(sourceType)?.complete ? ['done', 'snooze'] : ['snooze'],
     };
@@ -83,7 +88,7 @@ export function* scheduleReminders(
   const notifications = reminders
     .slice(0, Math.max(0, capacity))
     .map((reminder) =>
-      createScheduledNotification(database.records, formatter, timeZone, JSON.stringify(reminder)),
+      createScheduledNotification(database, formatter, timeZone, JSON.stringify(reminder)),
     );
 
   const expectedIds = new Set([...awaitedIds, ...notifications.map(({ id }) => id)]);

@@ -7,7 +7,7 @@ jest.mock('react-native-localize', () => ({ uses24HourClock: () => true }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 
 const selectedDate = new Date(2027, 0, 15);

@@ -29,8 +29,10 @@ function DialogPicker({ mode, value, onChange, onDismiss }: DateTimePickerProps)
       is24Hour: uses24HourClock(),
       onValueChange: (_event, date) => handleChange(date),
       onDismiss: () => handleDismiss(),
+      onError: () => handleDismiss(),
     });
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    // Rejects once the activity has stopped. The dialog then stays, and still reports its result.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
   }, [mode]);
 
   return null;

@@ -18,6 +18,7 @@ export function useBodyEditor(text: string, onChangeText: (text: string) => void
   const [selection, setSelection] = useState<TextRange>({ start: text.length, end: text.length });
   // The selection is controlled only after an edit of ours: always controlling it fights the IME.
   const [isSelectionControlled, setSelectionControlled] = useState(false);
+  const obsoleteCursor = useRef<number | null>(null);
   const editorText = {
     text,
     selection: {
@@ -39,9 +40,17 @@ export function useBodyEditor(text: string, onChangeText: (text: string) => void
 
   function handleTyping(nextText: string): void {
     const listEdit = continueList(editorText, nextText);
+    // A phone reports a keystroke's text and then its cursor, which `listEdit` has superseded.
+    obsoleteCursor.current = listEdit ? editorText.selection.start + 1 : null;
     if (listEdit) return applyEdit(listEdit);
     onChangeText(nextText);
     setSelectionControlled(false);
+  }
+
+  function handleSelectionChange(nextSelection: TextRange): void {
+    const isObsolete = nextSelection.start === obsoleteCursor.current;
+    obsoleteCursor.current = null;
+    if (!isObsolete) setSelection(nextSelection);
   }
 
   return {
@@ -53,7 +62,7 @@ export function useBodyEditor(text: string, onChangeText: (text: string) => void
       value: text,
       selection: isSelectionControlled ? editorText.selection : undefined,
       onChangeText: handleTyping,
-      onSelectionChange: ({ nativeEvent }) => setSelection(nativeEvent.selection),
+      onSelectionChange: ({ nativeEvent }) => handleSelectionChange(nativeEvent.selection),
     },
   };
 }

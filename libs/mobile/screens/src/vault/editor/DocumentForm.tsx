@@ -102,7 +102,14 @@ export function DocumentForm({
         <FormTextField control={control} name="title" label="Title" autoFocus={!loadedDocument} />
         {!loadedDocument && <FileField selection={selection} hasText={watch('text') !== ''} />}
         {!file && loadedDocument?.kind !== 'file' && (
-          <FormTextField control={control} name="text" label="Text" multiline style={styles.text} />
+          <FormTextField
+            control={control}
+            name="text"
+            label="Text"
+            multiline
+            autoCorrect={!watch('locked')}
+            style={styles.text}
+          />
         )}
         <DocumentOptions control={control} onNewFolder={() => openFolderSheet()} />
       </FormBody>

@@ -1,4 +1,7 @@
+// On Hermes, `toLocaleString` constructs a native formatter on every call.
+const countFormat = new Intl.NumberFormat();
+
 /** Returns text such as "1 task" or "3 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }

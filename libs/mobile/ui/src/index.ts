@@ -73,6 +73,7 @@ export { useAnnouncement } from './feedback/useAnnouncement';
 
 export { ActionSheet, type MenuAction } from './overlays/ActionSheet';
 export type { ChoiceOptions, ConfirmChoice } from './overlays/ConfirmDialog';
+export { useIsScreenFocused } from './screen/useIsScreenFocused';
 export { useIsContentCovered } from './overlays/ContentCoveredContext';
 export { OptionSheet, type SheetOption } from './overlays/OptionSheet';
 export { OverlayProvider } from './overlays/OverlayProvider';

@@ -1,6 +1,7 @@
-import { FormBody, Screen, Text } from '@daykeep/ui';
+import { FormBody, Screen, Text, useIsScreenFocused } from '@daykeep/ui';
 import type { ReactNode } from 'react';
 import { useBackButton } from '../common/useBackButton';
+import { EdgeSwipeArea } from './EdgeSwipeArea';
 
 interface StepScreenProps {
   /** Omit it when the body draws its own heading. */
@@ -11,7 +12,7 @@ interface StepScreenProps {
   children: ReactNode;
 }
 
-/** One step of a flow that runs outside the navigator. */
+/** One step of a flow that keeps its own history, inside or outside the navigator. */
 export function StepScreen({
   title,
   description,
@@ -19,13 +20,17 @@ export function StepScreen({
   footer,
   children,
 }: StepScreenProps): ReactNode {
-  useBackButton(onBack);
+  // A tapped notification can open a screen above this one.
+  useBackButton(onBack, useIsScreenFocused());
   return (
-    <Screen header={{ title, back: { label: 'Back', onPress: onBack } }} footer={footer}>
-      <FormBody>
-        {description ? <Text color="textMuted">{description}</Text> : null}
-        {children}
-      </FormBody>
-    </Screen>
+    <>
+      <Screen header={{ title, back: { label: 'Back', onPress: onBack } }} footer={footer}>
+        <FormBody>
+          {description ? <Text color="textMuted">{description}</Text> : null}
+          {children}
+        </FormBody>
+      </Screen>
+      <EdgeSwipeArea onSwipe={onBack} />
+    </>
   );
 }

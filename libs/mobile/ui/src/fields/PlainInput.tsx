@@ -1,5 +1,6 @@
 import { useContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useIsContentCovered } from '../overlays/ContentCoveredContext';
 import { UserActivityContext } from '../primitives/userActivity';
 import { useTheme } from '../theme/ThemeProvider';
 import { fonts, maxFontScale, typography } from '../theme/typography';
@@ -9,9 +10,15 @@ export interface PlainInputProps extends TextInputProps {
 }
 
 /** A themed text input without a frame, for editors and composers that draw their own. */
-export function PlainInput({ style, onChange, ...inputProps }: PlainInputProps): ReactNode {
+export function PlainInput({
+  style,
+  onChange,
+  autoFocus,
+  ...inputProps
+}: PlainInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const reportActivity = useContext(UserActivityContext);
+  const isCovered = useIsContentCovered();
   return (
     <TextInput
       maxFontSizeMultiplier={maxFontScale}
@@ -20,6 +27,8 @@ export function PlainInput({ style, onChange, ...inputProps }: PlainInputProps):
       keyboardAppearance={colorScheme}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
       {...inputProps}
+      // An input that mounts behind the lock screen would raise the keyboard over its keypad.
+      autoFocus={autoFocus && !isCovered}
       onChange={(event) => {
         reportActivity();
         onChange?.(event);

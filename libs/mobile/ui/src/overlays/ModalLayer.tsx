@@ -15,6 +15,8 @@ const nativeDismissalMs = 80;
 interface ModalLayerProps {
   label: string;
   isVisible: boolean;
+  /** Has the effect of covered content, for a modal whose screen is behind another. */
+  isSuspended?: boolean;
   transition: 'slide' | 'fade';
   onClose: () => void;
   onHidden?: () => void;
@@ -25,12 +27,13 @@ interface ModalLayerProps {
 export function ModalLayer({
   label,
   isVisible,
+  isSuspended = false,
   transition,
   onClose,
   onHidden,
   children,
 }: ModalLayerProps): ReactNode {
-  const isCovered = useIsContentCovered();
+  const isCovered = useIsContentCovered() || isSuspended;
   const isSliding = !useReducedMotion() && transition === 'slide';
   const { height } = useWindowDimensions();
   const [phase, setPhase] = useState<'hidden' | 'presented' | 'dismissing'>('hidden');

@@ -1,5 +1,6 @@
 import { useEffect, useId, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsScreenFocused } from '../screen/useIsScreenFocused';
 import { spacing } from '../theme/metrics';
 import { ConfirmOutlet, useDialogControls } from './ConfirmProvider';
 import { ModalLayer } from './ModalLayer';
@@ -19,8 +20,8 @@ export interface SheetProps {
 }
 
 /**
- * The children unmount while the sheet is hidden or covered by the lock screen. Keep drafts in
- * the component that renders the sheet, so that they survive a lock.
+ * The children unmount while the sheet is hidden, or covered by the lock screen or another screen.
+ * Keep drafts in the component that renders the sheet, so that they survive a lock.
  */
 export function Sheet({
   title,
@@ -33,14 +34,15 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const hostId = useId();
   const { registerHost } = useDialogControls();
+  const isScreenFocused = useIsScreenFocused();
   const [isPresented, setPresented] = useState(isVisible);
   if (isVisible && !isPresented) setPresented(true);
 
   // iOS presents a second modal only from inside the first, so an open sheet hosts the dialogs.
   // One that is closing delays them until it has gone.
   useEffect(
-    () => (isPresented ? registerHost(hostId) : undefined),
-    [isPresented, registerHost, hostId],
+    () => (isPresented && isScreenFocused ? registerHost(hostId) : undefined),
+    [isPresented, isScreenFocused, registerHost, hostId],
   );
 
   function handleHidden(): void {
@@ -53,6 +55,7 @@ export function Sheet({
       label={title}
       transition="slide"
       isVisible={isVisible}
+      isSuspended={!isScreenFocused}
       onClose={onClose}
       onHidden={handleHidden}
     >

@@ -1,3 +1,4 @@
+import type { LocalDatabase } from '@daykeep/core/database';
 import type { PlatformServices } from '@daykeep/core/platform';
 import { toLocalDate } from '@daykeep/domain/dates';
 import type { SampleDataOptions } from '../preview/previewSettings';
@@ -19,7 +20,13 @@ export async function loadSampleData(
   { includeRecords, signIn }: SampleDataOptions,
 ): Promise<void> {
   const { database } = await setUpTestDevice(services, signIn);
-  if (!includeRecords) return;
+  if (includeRecords) await addSampleRecords(database, services);
+}
+
+export async function addSampleRecords(
+  database: LocalDatabase,
+  services: PlatformServices,
+): Promise<void> {
   const today = toLocalDate(services.clock.now());
   const context = { services, database, records: database.records, today };
   await addSampleTasks(context);

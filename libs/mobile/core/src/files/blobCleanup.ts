@@ -6,11 +6,10 @@ import type { StorageContext } from './blobTransfers';
 /** Deleted records count until their purge, and so does a version that awaits a resend. */
 function listReferencedBlobKeys(store: RecordStore): Set<string> {
   const blobKeys = new Set<string>();
-  for (const { type, record, pending } of store.listLoadedEntries()) {
+  for (const { type, record, pending } of store.listBlobEntries()) {
     const { getBlobKey } = getRecordDefinition(type);
-    if (!getBlobKey) continue;
     for (const version of [record, pending?.sentRecord]) {
-      const blobKey = version && getBlobKey(version);
+      const blobKey = version && getBlobKey?.(version);
       if (blobKey) blobKeys.add(blobKey);
     }
   }

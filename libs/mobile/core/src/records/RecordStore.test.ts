@@ -61,3 +61,31 @@ test('a record that is edited before it has loaded is reported once', async () =
     [undefined, '2026-12-30'],
   ]);
 });
+
+test('a record that has not loaded is read from storage', async () => {
+  const store = await openStore(createStorageWith(createEntry('2026-12-31')));
+
+  expect(store.getEntry(ID).record.date).toBe('2026-12-31');
+});
+
+test.each([
+  ['2026-11-30', '2026-12-31'],
+  ['2026-12-31', '2026-11-30'],
+])('of two deferred versions, %s stored before %s, the later survives', async (...dates) => {
+  const storage = createStorageWith(...dates.map((date) => createEntry(date, date)));
+  const store = await openStore(storage);
+
+  await store.loadRemainingRecords();
+
+  expect(storage.getAllKeys()).toEqual([`record/transaction/2026-12/${ID}`]);
+  expect(store.getLoadedEntry(ID).record.date).toBe('2026-12-31');
+});
+
+test('a record that is moved before it has loaded keeps its new version', async () => {
+  const store = await openStore(createStorageWith(createEntry('2026-12-31')));
+
+  store.writeEntry(createEntry('2026-11-30'));
+  await store.loadRemainingRecords();
+
+  expect(store.listLoadedEntries().map(({ record }) => record.date)).toEqual(['2026-11-30']);
+});

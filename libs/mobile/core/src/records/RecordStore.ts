@@ -1,8 +1,15 @@
-import type { AnyRecord, RecordType } from '@daykeep/domain/records';
+import {
+  getRecordDefinition,
+  RECORD_TYPES,
+  type AnyRecord,
+  type RecordType,
+} from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
 import { forEachInChunks, forEachInSlices } from '../scheduling';
 import { getEntryKey, getKeyId, getLiveRecord, type RecordEntry } from './recordEntry';
 import { scanRecordKeys } from './scanRecordKeys';
+
+const BLOB_RECORD_TYPES = RECORD_TYPES.filter((type) => getRecordDefinition(type).getBlobKey);
 
 /** A change to the live records. A side is undefined when the record is absent or deleted. */
 export interface RecordChange {
@@ -17,7 +24,9 @@ export type RecordListener = (changes: RecordChange[]) => void;
 /** Keeps record entries in storage and in memory, and reports their changes. */
 export class RecordStore {
   private readonly entriesById = new Map<string, RecordEntry>();
-  private readonly pendingIds = new Set<string>();
+  /** Holds entries, not ids: Hermes hashes every string again whenever a set grows. */
+  private readonly pendingEntries = new Set<RecordEntry>();
+  private readonly blobEntriesById = new Map<string, RecordEntry>();
   private readonly restorableEntriesById = new Map<string, RecordEntry>();
   private readonly listeners = new Set<RecordListener>();
   private batchedChangesById: Map<string, RecordChange> | null = null;
@@ -66,12 +75,17 @@ export class RecordStore {
     return [...this.restorableEntriesById.values()];
   }
 
+  /** The loaded entries, deleted ones included, of the types that can refer to a blob. */
+  listBlobEntries(): RecordEntry[] {
+    return [...this.blobEntriesById.values()];
+  }
+
   listPendingIds(): string[] {
-    return [...this.pendingIds];
+    return Array.from(this.pendingEntries, ({ record }) => record.id);
   }
 
   getPendingCount(): number {
-    return this.pendingIds.size;
+    return this.pendingEntries.size;
   }
 
   /** Persists `entry`, then reports it. Throws if storage cannot be written. */
@@ -167,8 +181,9 @@ export class RecordStore {
 
   private cacheEntry(entry: RecordEntry): void {
     const { id } = entry.record;
-    const previous = getLiveRecord(this.entriesById.get(id));
-    if (!entry.pending) this.pendingIds.delete(id);
+    const previousEntry = this.entriesById.get(id);
+    const previous = getLiveRecord(previousEntry);
+    if (previousEntry) this.pendingEntries.delete(previousEntry);
     this.restorableEntriesById.delete(id);
     const next = this.indexEntry(entry);
     const batchedChange = this.batchedChangesById?.get(id);
@@ -181,7 +196,8 @@ export class RecordStore {
     const { id } = entry.record;
     const liveRecord = getLiveRecord(entry);
     this.entriesById.set(id, entry);
-    if (entry.pending) this.pendingIds.add(id);
+    if (entry.pending) this.pendingEntries.add(entry);
+    if (BLOB_RECORD_TYPES.includes(entry.type)) this.blobEntriesById.set(id, entry);
     if (!liveRecord && !entry.isPurged) this.restorableEntriesById.set(id, entry);
     return liveRecord;
   }

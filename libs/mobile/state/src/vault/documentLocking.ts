@@ -27,7 +27,7 @@ export function unlockDocument(
 
 function listConflictCopyIds(store: RecordStore, documentId: string): string[] {
   return store
-    .listLoadedEntries()
+    .listBlobEntries()
     .filter(({ record }) => record.conflictOfId === documentId)
     .map(({ record }) => record.id);
 }

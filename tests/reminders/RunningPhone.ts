@@ -51,7 +51,10 @@ export class RunningPhone {
   async restart(): Promise<void> {
     const { device, database } = this.runtime;
     this.runtime.stop();
-    this.runtime = await startRuntime(this.services, device, database.instanceId);
+    // A start that has records to load may yield, which needs the fake timers to advance.
+    const runtimeStart = startRuntime(this.services, device, database.instanceId);
+    await jest.advanceTimersByTimeAsync(100);
+    this.runtime = await runtimeStart;
     runtimes.push(this.runtime);
     await runBackgroundWork();
   }

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@daykeep/core/scheduling';
 import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
 import type { SagaIterator } from 'redux-saga';
 import { call, delay, fork } from 'redux-saga/effects';
@@ -21,10 +22,13 @@ export function* runBackgroundWork(runtime: Runtime): SagaIterator {
   yield fork(restartOnError, async () => retryUnreadableEnvelopes(runtime.database));
   yield fork(restartOnError, () => purgeSaga(runtime.database));
   yield fork(restartOnError, () => syncSaga(runtime.database, runtime.synchronize));
-  yield fork(restartOnError, () => warmCaches(runtime));
-  yield fork(restartOnError, () => reminderSaga(runtime));
-  yield fork(restartOnError, () => budgetNotificationSaga(runtime));
   yield fork(vaultSaga, runtime);
+  // These two do a frame or more of work at once, so each starts in a task of its own.
+  yield call(yieldToEventLoop);
+  yield fork(restartOnError, () => reminderSaga(runtime));
+  yield call(yieldToEventLoop);
+  yield fork(restartOnError, () => budgetNotificationSaga(runtime));
+  yield fork(restartOnError, () => warmCaches(runtime));
 }
 
 /** A job that fails, on a full disk for example, runs again later and stops no other job. */

@@ -1,4 +1,6 @@
 const SLICE_DURATION_MS = 20;
+/** Half a frame, for work that runs while the user types or a screen slides in. */
+export const SHORT_SLICE_DURATION_MS = 8;
 const CHUNK_LENGTH = 500;
 
 export function yieldToEventLoop(): Promise<void> {

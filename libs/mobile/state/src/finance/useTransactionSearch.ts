@@ -1,4 +1,8 @@
-import { forEachInSlices, yieldToEventLoop } from '@daykeep/core/scheduling';
+import {
+  forEachInSlices,
+  SHORT_SLICE_DURATION_MS,
+  yieldToEventLoop,
+} from '@daykeep/core/scheduling';
 import {
   createMonthSearch,
   createPartMatcher,
@@ -13,9 +17,6 @@ import { useSelector } from 'react-redux';
 import { getNoteIndex, type MonthPartition } from './monthCaches';
 import { selectMonthPartitions } from './selectors';
 import { selectSearchContext } from './transactionSearch';
-
-/** Half a frame, because a slice ends only after a whole month. */
-const SLICE_DURATION_MS = 8;
 
 export interface TransactionSearchResult extends CashFlow {
   /** Newest first. */
@@ -55,7 +56,7 @@ export function useTransactionSearch(filter: TransactionFilter): TransactionSear
 
     async function searchMonths(): Promise<void> {
       await yieldToEventLoop();
-      await forEachInSlices(partitions, addMonth, undefined, SLICE_DURATION_MS);
+      await forEachInSlices(partitions, addMonth, undefined, SHORT_SLICE_DURATION_MS);
       if (isCurrent) setResult(nextResult);
     }
 

@@ -1,6 +1,10 @@
 import type { SecretKey } from '@daykeep/core/keys';
 import type { CryptoService } from '@daykeep/core/platform';
-import { forEachInSlices, yieldToEventLoop } from '@daykeep/core/scheduling';
+import {
+  forEachInSlices,
+  SHORT_SLICE_DURATION_MS,
+  yieldToEventLoop,
+} from '@daykeep/core/scheduling';
 import type { PasswordEntry } from '@daykeep/domain/passwords';
 import { compareText, matchesSearchTerms, splitSearchTerms } from '@daykeep/domain/text';
 import { decryptPasswordEntry, type DecryptedEntry } from './decryptedEntries';
@@ -19,10 +23,15 @@ export async function loadPasswordList(
   records: readonly PasswordEntry[],
 ): Promise<PasswordList> {
   const entries: DecryptedEntry[] = [];
-  await forEachInSlices(records, (record) => {
-    const entry = decryptPasswordEntry(crypto, vaultKey, record);
-    if (entry) entries.push(entry);
-  });
+  await forEachInSlices(
+    records,
+    (record) => {
+      const entry = decryptPasswordEntry(crypto, vaultKey, record);
+      if (entry) entries.push(entry);
+    },
+    undefined,
+    SHORT_SLICE_DURATION_MS,
+  );
   await yieldToEventLoop();
   entries.sort((left, right) => compareText(left.searchText, right.searchText));
   // A conflict copy is the same account as its original, so it is no case of reuse.

@@ -6,7 +6,7 @@ const PRIORITY_RANKS = { high: 0, med: 1, low: 2 };
 /** Orders by day, with timed tasks first within a day and undated tasks last, then by priority. */
 export function compareOpenTasks(left: Task, right: Task): number {
   return (
-    compareText(getDueSortKey(left.dueAt), getDueSortKey(right.dueAt)) ||
+    compareDueAt(left.dueAt ?? '', right.dueAt ?? '') ||
     PRIORITY_RANKS[left.priority] - PRIORITY_RANKS[right.priority] ||
     compareText(left.createdAt, right.createdAt) ||
     compareText(left.id, right.id)
@@ -18,7 +18,8 @@ export function compareDoneTasks(left: Task, right: Task): number {
   return compareText(right.doneAt ?? '', left.doneAt ?? '') || compareText(left.id, right.id);
 }
 
-/** "~" sorts after every digit and after the "T" that precedes a time. */
-function getDueSortKey(dueAt: string | null): string {
-  return `${dueAt ?? ''}~`;
+function compareDueAt(left: string, right: string): number {
+  if (left.length === right.length) return compareText(left, right);
+  // "~" sorts after every digit and after the "T" that precedes a time.
+  return compareText(`${left}~`, `${right}~`);
 }

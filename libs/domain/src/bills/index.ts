@@ -1,1 +1,4 @@
+export * from './billForm';
+export * from './billOverview';
+export * from './occurrences';
 export * from './records';

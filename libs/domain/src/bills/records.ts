@@ -12,7 +12,7 @@ export const billSchema = z.looseObject({
   title: createTitleSchema(80, 'Give the bill a name.'),
   type: z.enum(['income', 'expense']),
   amountCents: positiveCentsSchema,
-  accountId: recordIdSchema,
+  accountId: z.guid('Choose an account.'),
   categoryId: recordIdSchema.nullable().default(null),
   startDate: localDateSchema,
   repeatRule: repeatRuleSchema,

@@ -1,5 +1,40 @@
+import { getBillOccurrenceKey, isDueSoon } from '@daykeep/domain/bills';
+import { formatCount } from '@daykeep/domain/text';
+import { useToday } from '@daykeep/state/app';
+import { useOpenBillOccurrences } from '@daykeep/state/bills';
+import { ListRow, RowGroup, Section } from '@daykeep/ui';
 import type { ReactNode } from 'react';
+import { useAppNavigation } from '../navigation/hooks';
+import { BillRow } from './BillRow';
+
+const MAX_ROW_COUNT = 4;
 
 export function HomeBillsSection(): ReactNode {
-  return null;
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const occurrences = useOpenBillOccurrences().filter(({ date }) => isDueSoon(date, today));
+  if (occurrences.length === 0) return null;
+
+  const hiddenCount = occurrences.length - MAX_ROW_COUNT;
+  const openBills = (): void => navigation.navigate('Bills');
+  return (
+    <Section
+      title={`Bills due · ${occurrences.length}`}
+      action={{ label: 'All bills', onPress: openBills }}
+    >
+      <RowGroup>
+        {occurrences.slice(0, MAX_ROW_COUNT).map((occurrence) => (
+          <BillRow key={getBillOccurrenceKey(occurrence.bill.id, occurrence.date)} {...occurrence} />
+        ))}
+        {hiddenCount > 0 && (
+          <ListRow
+            title={formatCount(hiddenCount, 'more bill')}
+            titleColor="accent"
+            hasChevron
+            onPress={openBills}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
 }

@@ -1,0 +1,5 @@
+export * from './billOperations';
+export * from './hooks';
+export * from './selectors';
+export * from './settledDates';
+export * from './settlementIds';

@@ -31,7 +31,7 @@ export async function addSampleRecords(
   const context = { services, database, records: database.records, today };
   await addSampleTasks(context);
   await addSampleFinance(context);
-  await addSampleBills(context);
+  addSampleBills(context);
   await addSampleCalendar(context);
   await addSampleHabits(context);
   await addSampleGoals(context);

@@ -1,16 +1,15 @@
 import type { Bill } from '@daykeep/domain/bills';
 import { useRecordRepository } from '@daykeep/state/app';
-import { Button, FormBody, IconButton, Screen, SegmentedControl } from '@daykeep/ui';
-import Trash from 'lucide-react-native/icons/trash';
+import { FormBody, SegmentedControl } from '@daykeep/ui';
 import { useMemo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { EditorScreen } from '../common/EditorScreen';
 import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
 import { useDeleteWithUndo } from '../common/useUndoableWrite';
+import { useWriteAndClose } from '../common/useWriteAndClose';
 import { FormAmountField } from '../finance/parts/AmountField';
-import { useWriteAndClose } from '../finance/parts/useWriteAndClose';
-import { useAppNavigation } from '../navigation/hooks';
 import type { ScreenProps } from '../navigation/RouteTable';
 import { BillDetailRows } from './BillDetailRows';
 import { BILL_LABELS } from './billLabels';
@@ -29,7 +28,6 @@ export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>): ReactNod
 }
 
 function BillEditor({ bill }: { bill: Bill | undefined }): ReactNode {
-  const navigation = useAppNavigation();
   const records = useRecordRepository();
   const attemptWrite = useAttemptWrite();
   const deleteWithUndo = useDeleteWithUndo();
@@ -46,24 +44,12 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactNode {
     ),
   );
 
-  const deleteButton = bill && (
-    <IconButton
-      icon={Trash}
-      label={`Delete ${noun}`}
-      onPress={() =>
-        writeAndClose(() => deleteWithUndo('bill', bill.id, 'Deleted. Past transactions stay.'))
-      }
-    />
-  );
+  const deleteAction = bill && {
+    label: `Delete ${noun}`,
+    onPress: () => writeAndClose(() => deleteWithUndo('bill', bill.id, 'Deleted. Past transactions stay.')),
+  };
   return (
-    <Screen
-      header={{
-        title: `${bill ? 'Edit' : 'New'} ${noun}`,
-        onCancel: navigation.goBack,
-        actions: deleteButton,
-      }}
-      footer={<Button label={`Save ${noun}`} onPress={saveBill} />}
-    >
+    <EditorScreen title={`${bill ? 'Edit' : 'New'} ${noun}`} saveAction={{ label: `Save ${noun}`, onPress: saveBill }} deleteAction={deleteAction}>
       <FormBody>
         <SegmentedControl
           label="Type"
@@ -84,6 +70,6 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactNode {
         <FormAmountField control={control} name="amountText" label="Amount" />
         <BillDetailRows control={control} />
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }

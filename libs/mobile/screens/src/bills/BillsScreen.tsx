@@ -8,7 +8,14 @@ import {
 import { getLocalMonth } from '@daykeep/domain/dates';
 import { useRecords, useToday } from '@daykeep/state/app';
 import { useMonthBillOccurrences, useOpenBillOccurrences } from '@daykeep/state/bills';
-import { Button, EmptyState, ListRow, Screen, SectionListBody, type ListSection } from '@daykeep/ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  Screen,
+  SectionListBody,
+  type ListSection,
+} from '@daykeep/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';

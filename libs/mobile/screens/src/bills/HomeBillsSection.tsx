@@ -24,7 +24,10 @@ export function HomeBillsSection(): ReactNode {
     >
       <RowGroup>
         {occurrences.slice(0, MAX_ROW_COUNT).map((occurrence) => (
-          <BillRow key={getBillOccurrenceKey(occurrence.bill.id, occurrence.date)} {...occurrence} />
+          <BillRow
+            key={getBillOccurrenceKey(occurrence.bill.id, occurrence.date)}
+            {...occurrence}
+          />
         ))}
         {hiddenCount > 0 && (
           <ListRow

@@ -20,7 +20,10 @@ export function CashFlowCard({ trend }: { trend: MonthTrend[] }): ReactNode {
   const { formatMoney } = useFormatter();
   const incomeCents = sumCents(trend, (point) => point.incomeCents);
   const spendingCents = sumCents(trend, (point) => point.spendingCents);
-  const maxCents = Math.max(0, ...trend.flatMap((point) => SERIES.map(({ field }) => point[field])));
+  const maxCents = Math.max(
+    0,
+    ...trend.flatMap((point) => SERIES.map(({ field }) => point[field])),
+  );
   const summary = `Over ${trend.length} months, income was ${formatMoney(incomeCents)} and spending was ${formatMoney(spendingCents)}`;
 
   return (

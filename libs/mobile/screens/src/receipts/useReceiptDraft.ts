@@ -5,7 +5,7 @@ import { createReceiptDocument } from '@daykeep/state/receipts';
 import { deleteDocument } from '@daykeep/state/vault';
 import { useSnackbar } from '@daykeep/ui';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAttemptWrite } from '../common/useAttemptWrite';
 import { usePickedFile, type FileSelection } from '../vault/editor/usePickedFile';
 import { getFileErrorMessage } from '../vault/fileErrorMessages';
@@ -16,11 +16,11 @@ export interface ReceiptDraft {
   document: VaultDocument | undefined;
   isDirty: boolean;
   removeReceipt(): void;
-  /** Puts a picked file in the vault, then calls `write`, which returns whether it saved. */
+  /** Puts a picked file in the vault, then calls `write`. Both report whether they saved. */
   saveWithReceipt(
     fields: TransactionFields,
     write: (fields: TransactionFields) => boolean,
-  ): Promise<void>;
+  ): Promise<boolean>;
 }
 
 /** Changes nothing in the vault until the transaction is saved. */
@@ -38,8 +38,18 @@ export function useReceiptDraft(
   const [isRemoved, setRemoved] = useState(false);
   const isSaving = useRef(false);
   const isMounted = useRef(false);
+  // Encryption consumes the picked copy, so a save that then fails keeps the document for a retry.
+  const unattachedDocumentId = useRef<string>(undefined);
   const { file } = selection;
   const isDirty = file !== null || isRemoved;
+
+  const discardUnattachedDocument = useCallback(() => {
+    const id = unattachedDocumentId.current;
+    unattachedDocumentId.current = undefined;
+    if (id) attemptWrite(() => deleteDocument(records, id));
+  }, [attemptWrite, records]);
+
+  useEffect(() => discardUnattachedDocument, [discardUnattachedDocument, file]);
 
   useEffect(() => {
     isMounted.current = true;
@@ -49,28 +59,36 @@ export function useReceiptDraft(
   }, []);
 
   const saveWithReceipt: ReceiptDraft['saveWithReceipt'] = async (fields, write) => {
-    if (isSaving.current) return;
-    if (!isDirty) return void write(fields);
+    if (!isDirty) return write(fields);
     isSaving.current = true;
     try {
-      const document = file && (await createReceiptDocument(runtime, file, fields, formatter));
-      const isSaved = isMounted.current && write({ ...fields, receiptDocumentId: document?.id });
-      const unusedDocument = isSaved ? isRemoved && savedDocument : document;
-      if (unusedDocument) attemptWrite(() => deleteDocument(records, unusedDocument.id));
-      if (isSaved) return;
-      // Encryption has consumed the picked copy.
-      selection.clearFile();
+      if (file && !unattachedDocumentId.current) {
+        const document = await createReceiptDocument(runtime, file, fields, formatter);
+        unattachedDocumentId.current = document.id;
+      }
+      if (!isMounted.current) discardUnattachedDocument();
+      else if (write({ ...fields, receiptDocumentId: unattachedDocumentId.current })) {
+        unattachedDocumentId.current = undefined;
+        if (savedDocument) attemptWrite(() => deleteDocument(records, savedDocument.id));
+        return true;
+      }
     } catch (error) {
-      if (isMounted.current) showSnackbar({ message: getFileErrorMessage(error), icon: CircleAlert });
+      if (isMounted.current)
+        showSnackbar({ message: getFileErrorMessage(error), icon: CircleAlert });
     }
     isSaving.current = false;
+    return false;
   };
 
   return {
     selection,
     document: isRemoved ? undefined : savedDocument,
     isDirty,
-    removeReceipt: () => (file ? selection.clearFile() : setRemoved(true)),
+    removeReceipt() {
+      if (isSaving.current) return;
+      if (file) selection.clearFile();
+      else setRemoved(true);
+    },
     saveWithReceipt,
   };
 }

@@ -1,3 +1,4 @@
+import { billReminderSource } from './billReminderSource';
 import { eventReminderSource } from './eventReminderSource';
 import { habitReminderSource } from './habitReminderSource';
 import type { ReminderSource } from './ReminderSource';
@@ -7,6 +8,7 @@ export const REMINDER_SOURCES: readonly ReminderSource[] = [
   eventReminderSource,
   taskReminderSource,
   habitReminderSource,
+  billReminderSource,
 ];
 
 /** The record types that reminders depend on. */

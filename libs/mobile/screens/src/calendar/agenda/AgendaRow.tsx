@@ -4,6 +4,7 @@ import { selectOccurrenceTarget } from '@daykeep/state/calendar';
 import { SwipeRow } from '@daykeep/ui';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { BillRow } from '../../bills/BillRow';
 import { TaskRow } from '../../tasks/TaskRow';
 import { useDeleteEvent } from '../useDeleteEvent';
 import { EventRow } from './EventRow';
@@ -15,6 +16,8 @@ export function AgendaRow({ item, date }: { item: AgendaItem; date: string }): R
       return <DeletableEventRow occurrence={item.occurrence} date={date} />;
     case 'task':
       return <TaskRow task={item.task} listDate={date} />;
+    case 'bill':
+      return <BillRow {...item.occurrence} isInAgenda />;
   }
 }
 

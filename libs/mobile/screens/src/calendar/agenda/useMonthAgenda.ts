@@ -1,3 +1,4 @@
+import { getBillOccurrenceKey, type BillOccurrence } from '@daykeep/domain/bills';
 import {
   compareOccurrences,
   getOccurrenceKey,
@@ -7,16 +8,20 @@ import { countDaysInMonth } from '@daykeep/domain/dates';
 import type { Task } from '@daykeep/domain/tasks';
 import { formatCount } from '@daykeep/domain/text';
 import { useAppSelector, useRecords } from '@daykeep/state/app';
+import { useMonthBillOccurrences } from '@daykeep/state/bills';
 import { selectMonthOccurrences } from '@daykeep/state/calendar';
 import { selectOpenTasksByDueDate } from '@daykeep/state/tasks';
 import { paletteColors, type PaletteColor } from '@daykeep/ui';
 import { useMemo } from 'react';
+import { BILL_COLOR } from '../../bills/BillParts';
 
 const MAX_DOT_COUNT = 4;
 
 /** A row of the day list. A new kind needs a source in `useMonthAgenda` and a case in `AgendaRow`. */
 export type AgendaItem =
-  { kind: 'event'; occurrence: EventOccurrence } | { kind: 'task'; task: Task };
+  | { kind: 'event'; occurrence: EventOccurrence }
+  | { kind: 'task'; task: Task }
+  | { kind: 'bill'; occurrence: BillOccurrence };
 
 /** What the month grid shows for a day that has items. */
 export interface DayMarks {
@@ -71,6 +76,20 @@ function useTaskSource(): AgendaSource {
   }, [tasksByDate, projects]);
 }
 
+function useBillSource(month: string): AgendaSource {
+  const occurrences = useMonthBillOccurrences(month);
+  return useMemo(() => {
+    const listOccurrences = (date: string): BillOccurrence[] =>
+      occurrences.filter((occurrence) => occurrence.date === date);
+    return {
+      noun: 'bill',
+      listColors: (date) => listOccurrences(date).map(() => BILL_COLOR),
+      listItems: (date) =>
+        listOccurrences(date).map((occurrence) => ({ kind: 'bill', occurrence })),
+    };
+  }, [occurrences]);
+}
+
 function createMarksByDate(month: string, sources: AgendaSource[]): Map<string, DayMarks> {
   const marksByDate = new Map<string, DayMarks>();
   for (let day = countDaysInMonth(month); day > 0; day--) {
@@ -93,15 +112,18 @@ function createMarksByDate(month: string, sources: AgendaSource[]): Map<string, 
 export function useMonthAgenda(month: string): MonthAgenda {
   const eventSource = useEventSource(month);
   const taskSource = useTaskSource();
+  const billSource = useBillSource(month);
   return useMemo(() => {
-    const sources = [eventSource, taskSource];
+    const sources = [eventSource, taskSource, billSource];
     return {
       marksByDate: createMarksByDate(month, sources),
       listItems: (date) => sources.flatMap((source) => source.listItems(date)),
     };
-  }, [month, eventSource, taskSource]);
+  }, [month, eventSource, taskSource, billSource]);
 }
 
 export function getAgendaItemKey(item: AgendaItem): string {
+  if (item.kind === 'bill')
+    return getBillOccurrenceKey(item.occurrence.bill.id, item.occurrence.date);
   return item.kind === 'event' ? getOccurrenceKey(item.occurrence) : item.task.id;
 }

@@ -15,6 +15,9 @@ import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
+import { AttachReceiptButton } from '../../receipts/AttachReceiptButton';
+import { ReceiptRow } from '../../receipts/ReceiptRow';
+import { useReceiptDraft } from '../../receipts/useReceiptDraft';
 import type { FinanceRouteParams } from '../routeParams';
 import { AmountDisplay, AmountKeypad } from './AmountEntry';
 import { BudgetPreview } from './BudgetPreview';
@@ -55,7 +58,6 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
   const { haptics } = usePlatformServices();
   const attemptWrite = useAttemptWrite();
   const form = useTransactionForm(transaction, params);
-  const writeAndClose = useWriteAndClose(form.formState.isDirty);
   const type = useWatch({ control: form.control, name: 'type' });
   const isSplit = useWatch({
     control: form.control,
@@ -63,6 +65,10 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
     compute: (splits) => splits.length > 0,
   });
   const [isKeypadVisible, setKeypadVisible] = useState(!isSplit);
+  const receipt = useReceiptDraft(transaction, () =>
+    setKeypadVisible(form.getValues('amountText') === ''),
+  );
+  const writeAndClose = useWriteAndClose(form.formState.isDirty || receipt.isDirty);
   const isAdjustment = transaction?.isAdjustment === true;
   const hasCategory = type !== 'transfer' && !isAdjustment;
 
@@ -89,7 +95,8 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
   }
 
   const saveTransaction = form.handleSubmit(
-    (fields) => writeAndClose(() => attemptWrite(() => writeTransaction(fields))),
+    (formFields) =>
+      writeAndClose(() => receipt.saveWithReceipt(formFields, (fields) => attemptWrite(() => writeTransaction(fields)))),
     (errors) => {
       haptics.trigger('error');
       // On a small phone the keypad would cover the other fields' errors.
@@ -100,15 +107,22 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
   const footer = (
     <>
       {isKeypadVisible && <AmountKeypad form={form} />}
-      <Button label={`Save ${isAdjustment ? 'adjustment' : type}`} onPress={saveTransaction} />
+      <Button
+        label={`Save ${isAdjustment ? 'adjustment' : type}`}
+        isLoading={receipt.isDirty && form.formState.isSubmitting}
+        onPress={saveTransaction}
+      />
     </>
   );
   const actions = (
-    <TransactionActions
-      transaction={transaction}
-      onSplit={hasCategory && !isSplit ? startSplit : undefined}
-      writeAndClose={writeAndClose}
-    />
+    <>
+      <AttachReceiptButton receipt={receipt} />
+      <TransactionActions
+        transaction={transaction}
+        onSplit={hasCategory && !isSplit ? startSplit : undefined}
+        writeAndClose={writeAndClose}
+      />
+    </>
   );
   return (
     <Screen
@@ -133,6 +147,7 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
         {hasCategory && isSplit && (
           <SplitParts form={form} onPartFocus={() => setKeypadVisible(false)} />
         )}
+        <ReceiptRow receipt={receipt} />
         <DetailRows form={form} isNew={!transaction} />
       </FormBody>
     </Screen>

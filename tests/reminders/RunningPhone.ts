@@ -18,7 +18,10 @@ const BACKGROUND_WORK_MS = 2000;
 
 const runtimes: Runtime[] = [];
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'Date'] }));
+// On a busy machine sliced work yields through a timer during start-up, so timers also advance alone.
+beforeEach(() =>
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'Date'] }),
+);
 
 afterEach(() => {
   runtimes.splice(0).forEach((runtime) => runtime.stop());

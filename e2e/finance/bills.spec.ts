@@ -12,7 +12,7 @@ import {
 } from './financeFlows';
 
 function getPayButton(page: Page, title: string): Locator {
-  return getButton(page, new RegExp(`^Record payment: ${title}`));
+  return getButton(page, new RegExp(`^(Pay|Paid) ${title}`));
 }
 
 async function createRent(page: Page, date: string): Promise<void> {

@@ -46,10 +46,15 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactNode {
 
   const deleteAction = bill && {
     label: `Delete ${noun}`,
-    onPress: () => writeAndClose(() => deleteWithUndo('bill', bill.id, 'Deleted. Past transactions stay.')),
+    onPress: () =>
+      writeAndClose(() => deleteWithUndo('bill', bill.id, 'Deleted. Past transactions stay.')),
   };
   return (
-    <EditorScreen title={`${bill ? 'Edit' : 'New'} ${noun}`} saveAction={{ label: `Save ${noun}`, onPress: saveBill }} deleteAction={deleteAction}>
+    <EditorScreen
+      title={`${bill ? 'Edit' : 'New'} ${noun}`}
+      saveAction={{ label: `Save ${noun}`, onPress: saveBill }}
+      deleteAction={deleteAction}
+    >
       <FormBody>
         <SegmentedControl
           label="Type"

@@ -36,6 +36,7 @@ function OccurrenceRow({ isInAgenda, ...occurrence }: BillRowProps): ReactNode {
   const isOverdue = isOpen && date < today;
   const hasButton = !isInAgenda && isOpen && isDueSoon(date, today);
   const dueText = describeOccurrence(occurrence, today, formatter);
+  const buttonLabel = isChecked ? labels.paid : labels.pay;
   const showsPlusSign = bill.type === 'income';
 
   function startPayment(): void {
@@ -57,8 +58,8 @@ function OccurrenceRow({ isInAgenda, ...occurrence }: BillRowProps): ReactNode {
   );
   const button = hasButton && (
     <Button
-      label={isChecked ? labels.paid : labels.pay}
-      aria-label={`${labels.record}: ${bill.title}, ${dueText}`}
+      label={buttonLabel}
+      aria-label={`${buttonLabel} ${bill.title}, ${dueText}`}
       variant="secondary"
       size="small"
       icon={isChecked ? Check : undefined}

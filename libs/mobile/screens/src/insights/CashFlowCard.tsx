@@ -31,7 +31,7 @@ export function CashFlowCard({ trend }: { trend: MonthTrend[] }): ReactNode {
       <Card>
         <Stack>
           <Stack gap="none">
-            <Inline accessible role="img" aria-label={summary} justify="space-between" isWrapping>
+            <Inline justify="space-between" isWrapping>
               <Text variant="micro" color="textMuted" isTabular>
                 {formatMoney(maxCents, { trimsZeroCents: true })}
               </Text>
@@ -48,6 +48,7 @@ export function CashFlowCard({ trend }: { trend: MonthTrend[] }): ReactNode {
             </Inline>
             <TrendPlot
               trend={trend}
+              summary={summary}
               kinds={['income', 'expense', 'refund']}
               describeMonth={(point) =>
                 `income ${formatMoney(point.incomeCents)}, spending ${formatMoney(point.spendingCents)}`

@@ -23,7 +23,7 @@ export function CategoryDonut({ slices, totalCents }: CategoryDonutProps): React
     color: colors[category?.color ?? 'slate'],
   }));
   return (
-    <View style={styles.chart}>
+    <View>
       <PieChart
         data={data.length > 0 ? data : [{ value: 1, color: colors.track }]}
         donut
@@ -48,6 +48,5 @@ export function CategoryDonut({ slices, totalCents }: CategoryDonutProps): React
 }
 
 const styles = StyleSheet.create({
-  chart: { pointerEvents: 'none' },
   center: { alignItems: 'center', justifyContent: 'center' },
 });

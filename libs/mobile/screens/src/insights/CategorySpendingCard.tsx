@@ -4,9 +4,18 @@ import { sumCents } from '@daykeep/domain/money';
 import { formatCount } from '@daykeep/domain/text';
 import { useAppSelector, useFormatter, useToday } from '@daykeep/state/app';
 import { selectMonthSummary } from '@daykeep/state/finance';
-import { Inline, ListRow, RowGroup, Section, spacing, Stack, Text, Touchable } from '@daykeep/ui';
+import {
+  createStyles,
+  Inline,
+  ListRow,
+  RowGroup,
+  Section,
+  Stack,
+  Text,
+  Touchable,
+} from '@daykeep/ui';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CategoryIcon, NO_CATEGORY_LABEL } from '../finance/parts/CategoryIcon';
 import { MoneyText } from '../finance/parts/MoneyText';
 import { MonthSwitcher } from '../finance/parts/MonthSwitcher';
@@ -21,6 +30,7 @@ function getCategoryName({ category }: CategoryAmount): string {
 
 export function CategorySpendingCard(): ReactNode {
   const navigation = useAppNavigation();
+  const styles = useStyles();
   const { formatDate, formatMoney } = useFormatter();
   const [month, setMonth] = useState(getLocalMonth(useToday()));
   const [isExpanded, setExpanded] = useState(false);
@@ -58,14 +68,17 @@ export function CategorySpendingCard(): ReactNode {
           <Inline justify="center">
             <MonthSwitcher month={month} onMonthChange={setMonth} />
           </Inline>
-          <Touchable
-            aria-label={summary}
-            accessibilityHint="Opens these transactions"
-            onPress={() => openTransactions(monthText)}
-            style={styles.donut}
-          >
+          <View style={styles.donut}>
             <CategoryDonut slices={slices} totalCents={spendingCents} />
-          </Touchable>
+            {/* The button lies above the chart, which would otherwise take its presses. */}
+            <Touchable
+              aria-label={summary}
+              accessibilityHint="Opens these transactions"
+              onPress={() => openTransactions(monthText)}
+              style={StyleSheet.absoluteFill}
+              pressedStyle={styles.pressedDonut}
+            />
+          </View>
           {rows.length === 0 && (
             <Text variant="small" color="textMuted" align="center">
               No spending in {monthText}.
@@ -95,7 +108,8 @@ export function CategorySpendingCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, spacing }) => ({
   chart: { padding: spacing.lg },
   donut: { alignSelf: 'center' },
-});
+  pressedDonut: { backgroundColor: colors.surface, opacity: 0.4 },
+}));

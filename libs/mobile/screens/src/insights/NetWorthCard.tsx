@@ -26,7 +26,7 @@ export function NetWorthCard({ trend }: { trend: MonthTrend[] }): ReactNode {
     <Section title="Net worth" detail={`${trend.length} months`}>
       <Card>
         <Stack>
-          <Stack accessible role="img" aria-label={summary} gap="none">
+          <Stack gap="none">
             <HeadlineAmount
               amountCents={currentCents}
               color={currentCents < 0 ? 'danger' : 'text'}
@@ -37,6 +37,7 @@ export function NetWorthCard({ trend }: { trend: MonthTrend[] }): ReactNode {
           </Stack>
           <TrendPlot
             trend={trend}
+            summary={summary}
             describeMonth={({ netWorthCents }) => `net worth ${formatMoney(netWorthCents)}`}
             renderChart={(axisProps, columnWidth) => (
               <LineChart

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../navigation/hooks';
 
 const PLOT_HEIGHT = 120;
-const AXIS_HEIGHT = 20;
 /** gifted-charts draws its plot this far below its own top edge. */
 const CHART_TOP_MARGIN = 10;
 
@@ -31,13 +30,21 @@ interface TrendPlotProps {
   trend: MonthTrend[];
   /** The kinds of transaction that a month opens. Undefined opens all. */
   kinds?: TransactionKind[];
+  /** The whole chart, for screen readers. */
+  summary: string;
   /** The month's values, for screen readers. */
   describeMonth: (point: MonthTrend) => string;
   renderChart: (axisProps: AxisProps, columnWidth: number) => ReactNode;
 }
 
 /** A chart under one button per month, which opens that month's transactions. */
-export function TrendPlot({ trend, kinds, describeMonth, renderChart }: TrendPlotProps): ReactNode {
+export function TrendPlot({
+  trend,
+  kinds,
+  summary,
+  describeMonth,
+  renderChart,
+}: TrendPlotProps): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -58,7 +65,7 @@ export function TrendPlot({ trend, kinds, describeMonth, renderChart }: TrendPlo
     rulesType: 'solid',
   };
 
-  function renderColumn(point: MonthTrend, index: number): ReactNode {
+  function renderColumn(point: MonthTrend): ReactNode {
     const title = formatDate(point.month, 'monthYear');
     const filter = { ...getMonthRange(point.month), kinds };
     return (
@@ -68,22 +75,31 @@ export function TrendPlot({ trend, kinds, describeMonth, renderChart }: TrendPlo
         onPress={() => navigation.navigate('TransactionList', { title, filter })}
         style={styles.column}
         pressedStyle={styles.pressedColumn}
-      >
-        {index % 2 === 1 && (
-          <View style={styles.axisLabel}>
-            <Text variant="micro" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>
-              {formatDate(point.month, 'monthShort')}
-            </Text>
-          </View>
-        )}
-      </Touchable>
+      />
     );
   }
 
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View aria-hidden style={styles.plot}>
-        {width > 0 && renderChart(axisProps, width / trend.length)}
+      <View accessible role="img" aria-label={summary}>
+        <View style={styles.plot}>{width > 0 && renderChart(axisProps, width / trend.length)}</View>
+        <View style={styles.columns}>
+          {trend.map(({ month }, index) => (
+            <View key={month} style={styles.column}>
+              {index % 2 === 1 && (
+                <Text
+                  variant="micro"
+                  color="textMuted"
+                  align="center"
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.axisLabel}
+                >
+                  {formatDate(month, 'monthShort')}
+                </Text>
+              )}
+            </View>
+          ))}
+        </View>
       </View>
       <View style={[StyleSheet.absoluteFill, styles.columns]}>{trend.map(renderColumn)}</View>
     </View>
@@ -93,11 +109,10 @@ export function TrendPlot({ trend, kinds, describeMonth, renderChart }: TrendPlo
 const useStyles = createStyles(({ colors, radii }) => ({
   plot: {
     height: CHART_TOP_MARGIN + PLOT_HEIGHT + 6,
-    marginBottom: AXIS_HEIGHT,
     overflow: 'hidden',
   },
   columns: { flexDirection: 'row' },
-  column: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-end' },
+  column: { flex: 1, minWidth: 0, alignItems: 'center' },
   pressedColumn: { backgroundColor: colors.fill, opacity: 0.6, borderRadius: radii.checkbox },
-  axisLabel: { width: 48, pointerEvents: 'none' },
+  axisLabel: { width: 48 },
 }));

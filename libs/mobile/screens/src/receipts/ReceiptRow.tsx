@@ -22,7 +22,7 @@ export function ReceiptRow({ receipt }: { receipt: ReceiptDraft }): ReactNode {
       {file && (
         <ListRow
           title={file.name}
-          subtitle={`${formatFileSize(file.sizeBytes)} · Goes to your vault when you save`}
+          subtitle={`${formatFileSize(file.sizeBytes)} · Will be kept in your vault`}
           leading={<DocumentIcon mime={file.mimeType} />}
           trailingControl={removeButton}
         />

@@ -96,7 +96,11 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
 
   const saveTransaction = form.handleSubmit(
     (formFields) =>
-      writeAndClose(() => receipt.saveWithReceipt(formFields, (fields) => attemptWrite(() => writeTransaction(fields)))),
+      writeAndClose(() =>
+        receipt.saveWithReceipt(formFields, (fields) =>
+          attemptWrite(() => writeTransaction(fields)),
+        ),
+      ),
     (errors) => {
       haptics.trigger('error');
       // On a small phone the keypad would cover the other fields' errors.

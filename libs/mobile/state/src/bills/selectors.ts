@@ -2,6 +2,7 @@ import type { RecordRepository } from '@daykeep/core/records';
 import {
   listMonthBillOccurrences,
   listOpenBillOccurrences,
+  type Bill,
   type StatusReader,
 } from '@daykeep/domain/bills';
 import { createSelector } from '@reduxjs/toolkit';
@@ -11,7 +12,7 @@ import { readOccurrenceStatus } from './settlementIds';
 
 type State = { records: RecordsState };
 
-const selectBills = (state: State) => selectRecords(state, 'bill');
+const selectBills = (state: State): readonly Bill[] => selectRecords(state, 'bill');
 
 /** The two tables are inputs only so that a change to either creates a new reader. */
 const selectStatusReader = createSelector(

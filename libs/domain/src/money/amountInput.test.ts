@@ -1,4 +1,9 @@
-import { appendAmountKey, applyAmountEdit, createAmountTextSchema } from './amountInput';
+import {
+  appendAmountKey,
+  applyAmountEdit,
+  createAmountTextSchema,
+  groupAmountText,
+} from './amountInput';
 import { positiveCentsSchema } from './amountSchemas';
 
 test.each([
@@ -29,4 +34,14 @@ test.each([
   const { error } = createAmountTextSchema(positiveCentsSchema, '.').safeParse(text);
 
   expect(error?.issues[0]?.message).toBe(expectedMessage);
+});
+
+test.each([
+  ['999.5', 'en-US', '999.5'],
+  ['1000.', 'en-US', '1,000.'],
+  ['999999999,90', 'de-DE', '999.999.999,90'],
+  ['1234567', 'en-IN', '12,34,567'],
+  ['1234', 'ar-EG', '1234'],
+])('keypad text %j is shown in %s as %j', (text, languageTag, expectedText) => {
+  expect(groupAmountText(text, new Intl.NumberFormat(languageTag).format)).toBe(expectedText);
 });

@@ -42,3 +42,12 @@ export function applyAmountEdit(
   const cents = isPaste ? parseAmountCents(editedText, decimalSeparator) : null;
   return cents === null ? editedText : formatAmountInput(Math.abs(cents), decimalSeparator);
 }
+
+/** Returns keypad text with its whole part grouped by `formatNumber`, for display only. */
+export function groupAmountText(text: string, formatNumber: (value: number) => string): string {
+  return text.replace(/^[1-9]\d{3,8}(?!\d)/, (wholeText) => {
+    const groupedText = formatNumber(Number(wholeText));
+    // The keypad's digits are Latin, so a locale's own digits would mix with them.
+    return /^\d/.test(groupedText) ? groupedText : wholeText;
+  });
+}

@@ -1,13 +1,22 @@
 import { usePlatformServices } from '@daykeep/core/platform';
-import { appendAmountKey, applyAmountEdit } from '@daykeep/domain/money';
+import { appendAmountKey, applyAmountEdit, groupAmountText } from '@daykeep/domain/money';
 import { useFormatter } from '@daykeep/state/app';
-import { FieldError, Inline, Keypad, PlainInput, Stack, Text, typography } from '@daykeep/ui';
+import {
+  createStyles,
+  FieldError,
+  Inline,
+  Keypad,
+  PlainInput,
+  Stack,
+  Text,
+  typography,
+} from '@daykeep/ui';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { changeFormValues, type TransactionForm } from './useTransactionForm';
 
-const MAX_FULL_SIZE_LENGTH = 7;
+const MAX_FULL_SIZE_LENGTH = 8;
 const MIN_FONT_SIZE = 24;
 
 interface AmountDisplayProps {
@@ -19,9 +28,11 @@ interface AmountDisplayProps {
 
 /** A real text input without the system keyboard, so that an amount can also be pasted. */
 export function AmountDisplay({ form, onActivate, children }: AmountDisplayProps): ReactNode {
-  const { currencySymbol, decimalSeparator } = useFormatter();
+  const styles = useStyles();
+  const { currencySymbol, decimalSeparator, formatNumber } = useFormatter();
   const { field, fieldState } = useController({ control: form.control, name: 'amountText' });
-  const scale = Math.min(1, MAX_FULL_SIZE_LENGTH / field.value.length);
+  const groupedText = groupAmountText(field.value, formatNumber);
+  const scale = Math.min(1, MAX_FULL_SIZE_LENGTH / groupedText.length);
   const font = {
     fontFamily: typography.hero.fontFamily,
     fontSize: Math.max(MIN_FONT_SIZE, typography.hero.fontSize * scale),
@@ -33,16 +44,6 @@ export function AmountDisplay({ form, onActivate, children }: AmountDisplayProps
           {currencySymbol}
         </Text>
         <View style={styles.inputFrame}>
-          {/* An invisible copy gives the input the width of its text. */}
-          <Text
-            aria-hidden
-            variant="hero"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1}
-            style={[font, styles.copy]}
-          >
-            {field.value || '0'}
-          </Text>
           <PlainInput
             aria-label="Amount"
             placeholder="0"
@@ -58,6 +59,18 @@ export function AmountDisplay({ form, onActivate, children }: AmountDisplayProps
             maxFontSizeMultiplier={1}
             style={[font, styles.input]}
           />
+          {/* This copy gives the input its width, and covers it once there are digits to group. */}
+          <View aria-hidden style={[styles.copy, groupedText === field.value && styles.invisible]}>
+            <Text
+              variant="hero"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={[font, styles.copyText]}
+            >
+              {groupedText || '0'}
+            </Text>
+          </View>
         </View>
       </Inline>
       <View style={styles.caption}>
@@ -92,11 +105,13 @@ export function AmountKeypad({ form }: { form: TransactionForm }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   area: { flexGrow: 1 },
   line: { maxWidth: '100%' },
   inputFrame: { flexShrink: 1, minWidth: 44 },
-  copy: { opacity: 0, letterSpacing: 0, paddingHorizontal: 3 },
+  copy: { backgroundColor: colors.background, pointerEvents: 'none' },
+  copyText: { letterSpacing: 0, paddingHorizontal: 3 },
+  invisible: { opacity: 0 },
   input: { position: 'absolute', width: '100%', height: '100%', textAlign: 'center' },
   caption: { minHeight: typography.caption.lineHeight },
-});
+}));

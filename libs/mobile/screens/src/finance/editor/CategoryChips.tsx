@@ -5,10 +5,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { CategorySheets, type VisibleCategorySheet } from '../categories/CategorySheets';
 import { changeFormValues, type TransactionForm } from './useTransactionForm';
 
-const MAX_CHIP_COUNT = 5;
+/** Fewer chips leave room for the rows above the keypad on a narrow phone or with large text. */
+function useChipCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 350 ? 3 : 5;
+}
 
 /** The most used categories, one tap each, and the way to all others. */
 export function CategoryChips({ form }: { form: TransactionForm }): ReactNode {
@@ -16,9 +21,10 @@ export function CategoryChips({ form }: { form: TransactionForm }): ReactNode {
   const [visibleSheet, setVisibleSheet] = useState<VisibleCategorySheet>(null);
   const categories = useAppSelector((state) => selectCategoriesByUse(state, type));
   const selectedCategory = useAppSelector((state) => selectCategory(state, categoryId));
-  const chipCategories = categories.slice(0, MAX_CHIP_COUNT);
+  const chipCount = useChipCount();
+  const chipCategories = categories.slice(0, chipCount);
   if (selectedCategory && !chipCategories.includes(selectedCategory)) {
-    chipCategories[MAX_CHIP_COUNT - 1] = selectedCategory;
+    chipCategories[chipCount - 1] = selectedCategory;
   }
   const changeCategory = (id: string | null): void => changeFormValues(form, { categoryId: id });
 
@@ -35,7 +41,7 @@ export function CategoryChips({ form }: { form: TransactionForm }): ReactNode {
             onPress={() => changeCategory(category === selectedCategory ? null : category.id)}
           />
         ))}
-        {categories.length > MAX_CHIP_COUNT ? (
+        {categories.length > chipCount ? (
           <Chip
             label="More"
             aria-label="More categories"

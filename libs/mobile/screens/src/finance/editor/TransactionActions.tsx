@@ -6,13 +6,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useDeleteWithUndo } from '../../common/useUndoableWrite';
+import type { WriteAndClose } from '../../common/useWriteAndClose';
 import { useAppNavigation } from '../../navigation/hooks';
 
 interface TransactionActionsProps {
   transaction: Transaction | undefined;
   /** Undefined when the transaction cannot be split, or already is. */
   onSplit: (() => void) | undefined;
-  writeAndClose: (attemptWrite: () => boolean) => void;
+  writeAndClose: WriteAndClose;
 }
 
 /** The editor's header action: Split for a new transaction, a menu for a saved one. */

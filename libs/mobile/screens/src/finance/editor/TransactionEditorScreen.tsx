@@ -6,14 +6,14 @@ import {
   type TransactionType,
 } from '@daykeep/domain/finance';
 import { useRecordRepository } from '@daykeep/state/app';
-import { Button, FormBody, Screen, SegmentedControl, spacing } from '@daykeep/ui';
+import { FormBody, SegmentedControl, spacing } from '@daykeep/ui';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { EditorScreen } from '../../common/EditorScreen';
 import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useWriteAndClose } from '../../common/useWriteAndClose';
-import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { AttachReceiptButton } from '../../receipts/AttachReceiptButton';
 import { ReceiptRow } from '../../receipts/ReceiptRow';
@@ -26,6 +26,9 @@ import { DetailRows } from './DetailRows';
 import { SplitParts } from './SplitParts';
 import { TransactionActions } from './TransactionActions';
 import { changeFormValues, useTransactionForm } from './useTransactionForm';
+
+/** On a narrower screen the header's two actions would cut the full title short. */
+const MIN_FULL_TITLE_WIDTH = 360;
 
 const TYPE_OPTIONS = (['expense', 'income', 'transfer', 'refund'] as const).map((value) => ({
   value,
@@ -53,8 +56,8 @@ export function TransactionEditorScreen({ route }: ScreenProps<'TransactionEdito
 }
 
 function TransactionEditor({ transaction, params }: TransactionEditorProps): ReactNode {
-  const navigation = useAppNavigation();
   const records = useRecordRepository();
+  const { width } = useWindowDimensions();
   const { haptics } = usePlatformServices();
   const attemptWrite = useAttemptWrite();
   const form = useTransactionForm(transaction, params);
@@ -108,16 +111,12 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
     },
   );
 
-  const footer = (
-    <>
-      {isKeypadVisible && <AmountKeypad form={form} />}
-      <Button
-        label={`Save ${isAdjustment ? 'adjustment' : type}`}
-        isLoading={receipt.isDirty && form.formState.isSubmitting}
-        onPress={saveTransaction}
-      />
-    </>
-  );
+  const saveAction = {
+    label: `Save ${isAdjustment ? 'adjustment' : type}`,
+    isLoading: receipt.isDirty && form.formState.isSubmitting,
+    onPress: saveTransaction,
+  };
+  const fullTitle = transaction ? 'Edit transaction' : 'New transaction';
   const actions = (
     <>
       <AttachReceiptButton receipt={receipt} />
@@ -129,13 +128,11 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
     </>
   );
   return (
-    <Screen
-      header={{
-        title: transaction ? 'Edit transaction' : 'New transaction',
-        onCancel: navigation.goBack,
-        actions,
-      }}
-      footer={footer}
+    <EditorScreen
+      title={width < MIN_FULL_TITLE_WIDTH ? 'Transaction' : fullTitle}
+      saveAction={saveAction}
+      headerActions={actions}
+      footer={isKeypadVisible && <AmountKeypad form={form} />}
     >
       <FormBody style={styles.body}>
         <SegmentedControl<TransactionType>
@@ -154,7 +151,7 @@ function TransactionEditor({ transaction, params }: TransactionEditorProps): Rea
         <ReceiptRow receipt={receipt} />
         <DetailRows form={form} isNew={!transaction} />
       </FormBody>
-    </Screen>
+    </EditorScreen>
   );
 }
 

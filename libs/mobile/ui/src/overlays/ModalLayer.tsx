@@ -35,7 +35,7 @@ export function ModalLayer({
 }: ModalLayerProps): ReactNode {
   const isCovered = useIsContentCovered() || isSuspended;
   const isSliding = !useReducedMotion() && transition === 'slide';
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [phase, setPhase] = useState<'hidden' | 'presented' | 'dismissing'>('hidden');
   if (isVisible && phase !== 'presented') setPhase('presented');
   if (!isVisible && isCovered && phase === 'presented') setPhase('dismissing');
@@ -65,6 +65,7 @@ export function ModalLayer({
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={0.6}
       customBackdrop={<View style={styles.backdrop} />}
+      deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
       useNativeDriver

@@ -10,19 +10,20 @@ export interface NoteGroups {
 /** Keeps the order of `notes` within each group. */
 export function groupNotes(notes: readonly Note[]): NoteGroups {
   const conflictsByOriginalId = new Map<string, Note[]>();
-  for (const note of notes) {
-    if (!note.conflictOfId) continue;
-    const versions = conflictsByOriginalId.get(note.conflictOfId) ?? [];
-    conflictsByOriginalId.set(note.conflictOfId, [...versions, note]);
+  for (const copy of notes.filter((note) => note.conflictOfId)) {
+    const originalId = copy.conflictOfId as string;
+    conflictsByOriginalId.set(originalId, [...(conflictsByOriginalId.get(originalId) ?? []), copy]);
   }
+  // Conflicts are rare, and a lookup for each of 5,000 notes is half of a save on Hermes.
+  const hasConflicts = conflictsByOriginalId.size > 0;
   const pinned: Note[] = [];
   const others: Note[] = [];
-  for (const note of notes) {
-    if (note.conflictOfId) continue;
-    const versions = conflictsByOriginalId.get(note.id);
+  notes.forEach((note) => {
+    if (hasConflicts && note.conflictOfId) return;
+    const versions = hasConflicts && conflictsByOriginalId.get(note.id);
     if (versions) versions.unshift(note);
     else if (note.pinned) pinned.push(note);
     else others.push(note);
-  }
+  });
   return { conflicted: [...conflictsByOriginalId.values()].flat(), pinned, others };
 }

@@ -1,3 +1,4 @@
+import { useIsContentCovered, useIsScreenFocused } from '@daykeep/ui';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -12,4 +13,11 @@ export function useBackButton(onBack: () => void, isEnabled = true): void {
     });
     return () => subscription.remove();
   }, [isEnabled]);
+}
+
+/** Handles the back button unless the lock screen or another screen is above the caller's. */
+export function useScreenBackButton(onBack: () => void): void {
+  const isFocused = useIsScreenFocused();
+  const isCovered = useIsContentCovered();
+  useBackButton(onBack, isFocused && !isCovered);
 }

@@ -1,6 +1,6 @@
-import { FormBody, Screen, Text, useIsScreenFocused } from '@daykeep/ui';
+import { FormBody, Screen, Text } from '@daykeep/ui';
 import type { ReactNode } from 'react';
-import { useBackButton } from '../common/useBackButton';
+import { useScreenBackButton } from '../common/useBackButton';
 import { EdgeSwipeArea } from './EdgeSwipeArea';
 
 interface StepScreenProps {
@@ -20,8 +20,7 @@ export function StepScreen({
   footer,
   children,
 }: StepScreenProps): ReactNode {
-  // A tapped notification can open a screen above this one.
-  useBackButton(onBack, useIsScreenFocused());
+  useScreenBackButton(onBack);
   return (
     <>
       <Screen header={{ title, back: { label: 'Back', onPress: onBack } }} footer={footer}>

@@ -3,7 +3,7 @@ import { formatCount } from '@daykeep/domain/text';
 import { Banner, Button, EmptyState, Screen, ScrollBody, type Action } from '@daykeep/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useBackButton } from '../../common/useBackButton';
+import { useScreenBackButton } from '../../common/useBackButton';
 
 interface RestoreSummaryStepProps {
   summary: RestoreSummary;
@@ -19,7 +19,7 @@ export function RestoreSummaryStep({ summary, note, action }: RestoreSummaryStep
     keptCount > 0 && `${formatCount(keptCount, 'item was', 'items were')} already up to date.`,
     note,
   ];
-  useBackButton(action.onPress);
+  useScreenBackButton(action.onPress);
   return (
     <Screen footer={<Button {...action} />}>
       <ScrollBody>

@@ -1,3 +1,6 @@
 import type { RouteTable } from '../navigation/RouteTable';
+import { ImportScreen } from './ImportScreen';
 
-export const importRoutes: RouteTable = {};
+export const importRoutes: RouteTable = {
+  Import: { component: ImportScreen, title: 'Import', presentation: 'fullScreen' },
+};

@@ -1,0 +1,92 @@
+import type { PasswordFields } from '../../passwords';
+import { collectItems } from '../collectItems';
+import { ImportError, type ParsedItems, type Steps } from '../importTypes';
+import { findHeaderIndex, normalizeHeader, type CsvRow } from '../text/parseCsv';
+import {
+  createPasswordFields,
+  DELETED_ENTRY_REASON,
+  getPasswordTitle,
+  type PasswordSource,
+} from './createPasswordFields';
+
+const FIELD_HEADERS = {
+  title: /^(title|name|account|itemname)$/,
+  username: /^((login)?username|login(name)?|user|email)$/,
+  password: /^(login)?password$/,
+  site: /^((login)?ur[il]s?|website|site)$/,
+  note: /^(notes?|notesplain|extra|comments?)$/,
+  totp: /^((login)?totp|otp(auth|secret|url)?|onetimepassword)$/,
+  favorite: /^(favou?rite|fav)$/,
+};
+/** The other app's bookkeeping, which means nothing to the user. */
+const IGNORED_HEADERS =
+  /^(type|reprompt|icon|guid|uuid|formactionorigin|time(created|lastused|passwordchanged)|lastmodified|created)$/;
+const TRASH_GROUP =
+  /^([^/]*\/)?(recycle bin|trash|papierkorb|corbeille|papelera|cestino|prullenbak)(\/|$)/i;
+/** LastPass writes these for a secure note and for an entry without a site. */
+const PLACEHOLDER_SITE = /^https?:\/\/(sn)?$/;
+
+const removeSpaces = (name: string): string => name.replaceAll(' ', '');
+
+export function findPasswordHeaderIndex(rows: readonly CsvRow[]): number {
+  return findHeaderIndex(
+    rows,
+    (names) =>
+      names.length > 1 && names.some((name) => FIELD_HEADERS.password.test(removeSpaces(name))),
+  );
+}
+
+/** Cells are not trimmed or unescaped, so secrets arrive exactly as written. */
+export function parsePasswordCsv(
+  rows: CsvRow[],
+  headerIndex: number,
+): Steps<ParsedItems<PasswordFields>> {
+  const labels = rows[headerIndex]?.cells.map((label) => label.trim()) ?? [];
+  const names = labels.map((label) => removeSpaces(normalizeHeader(label)));
+  const findColumn = (pattern: RegExp): number => names.findIndex((name) => pattern.test(name));
+  const indexesByField = new Map(
+    Object.entries(FIELD_HEADERS).map(([field, pattern]) => [field, findColumn(pattern)]),
+  );
+  const fieldIndexes = [...indexesByField.values()];
+  const groupIndex = findColumn(/^group$/);
+
+  function readSource({ cells }: CsvRow): PasswordSource {
+    const getField = (field: keyof typeof FIELD_HEADERS): string =>
+      cells[indexesByField.get(field) ?? -1] ?? '';
+    const [site = '', ...otherSites] = getField('site')
+      .trim()
+      .split(/,(?=[a-z]+:\/\/)/);
+    const extraFields = otherSites.map((otherSite): [string, string] => ['Other site', otherSite]);
+    cells.forEach((cell, index) => {
+      const name = names[index] ?? '';
+      const isDefault =
+        (name === 'archived' && /^false$/i.test(cell)) || (name === 'group' && cell === 'Root');
+      if (fieldIndexes.includes(index) || IGNORED_HEADERS.test(name) || isDefault) return;
+      extraFields.push([name === 'fields' ? '' : (labels[index] ?? ''), cell]);
+    });
+    return {
+      title: getField('title'),
+      username: getField('username'),
+      password: getField('password'),
+      site: PLACEHOLDER_SITE.test(site) ? '' : site,
+      note: getField('note'),
+      totp: getField('totp'),
+      isFavorite: /^(1|true|yes)$/i.test(getField('favorite').trim()),
+      extraFields,
+    };
+  }
+
+  const headerText = labels.join();
+  return collectItems(
+    rows.slice(headerIndex + 1).filter(({ cells }) => cells.join() !== headerText),
+    (row) => `Row ${row.rowNumber}: ${getPasswordTitle(readSource(row))}`,
+    (row) => {
+      if (TRASH_GROUP.test(row.cells[groupIndex] ?? ''))
+        throw new ImportError(DELETED_ENTRY_REASON);
+      if (row.cells.slice(labels.length).some(Boolean)) {
+        throw new ImportError('It has more values than the file has columns.');
+      }
+      return createPasswordFields(readSource(row));
+    },
+  );
+}

@@ -20,6 +20,11 @@ export interface ParsedCalendar extends ParsedItems<ImportedEvent> {
 
 const COMPONENT_BOUNDARY = /^(BEGIN|END):(VEVENT|VTIMEZONE|VTODO|VJOURNAL)[ \t]*$/gim;
 
+/** Spaces at the end of a line count only where the line is folded. */
+function normalizeLines(text: string): string {
+  return text.replace(/\r+\n?/g, '\n').replace(/(\S)[ \t]+(?=\n\S|$)/g, '$1');
+}
+
 /** ical.js parses a text in one call, so each component is given to it separately. */
 function* splitComponents(text: string): Steps<{ zoneTexts: string[]; entryTexts: string[] }> {
   const zoneTexts: string[] = [];
@@ -29,13 +34,7 @@ function* splitComponents(text: string): Steps<{ zoneTexts: string[]; entryTexts
     const [line, boundary = '', name = ''] = match;
     const texts = name.toUpperCase() === 'VTIMEZONE' ? zoneTexts : entryTexts;
     if (boundary.toUpperCase() === 'BEGIN') startOffset = match.index;
-    else
-      texts.push(
-        text
-          .slice(startOffset, match.index + line.length)
-          .replace(/[ \t]+$/, '')
-          .replace(/\r+\n?/g, '\n'),
-      );
+    else texts.push(normalizeLines(text.slice(startOffset, match.index + line.length)));
     yield;
   }
   return { zoneTexts, entryTexts };

@@ -86,6 +86,7 @@ export function parsePasswordCsv(
       if (row.cells.slice(labels.length).some(Boolean)) {
         throw new ImportError('It has more values than the file has columns.');
       }
+      if (row.cells.length === 1) throw new ImportError('It has only one value.');
       return createPasswordFields(readSource(row));
     },
   );

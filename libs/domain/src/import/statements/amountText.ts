@@ -10,8 +10,9 @@ const CREDIT_WORDS =
   /^(credit|credito|crdt|cr|c|h|haben|bij|in|money in|paid in|inflow|deposit|income|refund|return|abono|accredito|gutschrift|einnahme|\+)\.?$/;
 const DIRECTION_MARK = /^(CR|DR)\b\.?|(CR|DR|DB|\s[SHCD])\.?$/i;
 const PLAIN_AMOUNT = /^-?\d{1,12}\.\d\d$/;
-/** A spreadsheet's binary rounding error, such as 19.989999999999998. */
-const FLOAT_NOISE = /^-?\d+[.,]\d\d(0{6}|9{6})\d*$/;
+/** A spreadsheet's exponent or binary rounding error, such as 1.5E+03 or 19.989999999999998. */
+const FLOAT_TEXT = /^-?\d+(([.,]\d+)?e[-+]?\d\d?|[.,]\d\d(0{6}|9{6})\d*)$/i;
+const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e]/;
 
 export function parseDirection(text: string): Direction {
   const word = normalizeSearchText(text);
@@ -29,11 +30,10 @@ export function parseAmountDirection(text: string): Direction {
 /** Returns the cents with the sign as written, or null. */
 export function parseStatementAmount(text: string, decimalSeparator = '.'): number | null {
   if (PLAIN_AMOUNT.test(text)) return Number(text.replace('.', ''));
-  if (FLOAT_NOISE.test(text)) return Math.round(Number(text.replace(',', '.')) * 100);
-  return parseAmountCents(
-    text.replace(DIRECTION_MARK, '').replace(/^['=]|"/g, ''),
-    decimalSeparator,
-  );
+  if (FLOAT_TEXT.test(text)) return Math.round(Number(text.replace(',', '.')) * 100);
+  const narrowText = FULL_WIDTH_CHARACTER.test(text) ? text.normalize('NFKC') : text;
+  const amountText = narrowText.replace(DIRECTION_MARK, '').replace(/^['=]|"/g, '');
+  return parseAmountCents(amountText, decimalSeparator);
 }
 
 /** Returns the decimal separator that `text` proves, which `1,234` and `12` do not. */

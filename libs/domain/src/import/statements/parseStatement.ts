@@ -40,18 +40,16 @@ interface Entry {
   note: string;
 }
 
-/** A row with neither a date nor an amount continues the description of the row just above. */
+/** A row with neither a date nor an amount continues the description of the row above. */
 function* joinContinuationRows(rows: StatementRow[], columns: StatementColumns): Steps<Entry[]> {
   const entries: Entry[] = [];
-  let previousRowNumber = 0;
   for (const row of rows) {
     const note = getNote(row, columns);
-    const previousEntry = row.rowNumber === previousRowNumber + 1 && entries[entries.length - 1];
+    const previousEntry = entries[entries.length - 1];
     const isContinuation =
       note && !getCell(row, columns.date) && getAmountTexts(row, columns).length === 0;
     if (previousEntry && isContinuation) previousEntry.note += ` ${note}`;
     else entries.push({ row, note });
-    previousRowNumber = row.rowNumber;
     yield;
   }
   return entries;

@@ -34,7 +34,7 @@ export function findCommonWidth(rows: readonly string[][]): { width: number; row
 
 // papaparse's own guess reads ten rows and is misled by a preamble and by decimal commas.
 function detectDialect(sample: string): Dialect {
-  const unquotedText = sample.replace(/"[^"]*"/g, '');
+  const unquotedText = sample.replace(/"[^"]*"/g, '_');
   const isCrOnly = unquotedText.split(/\r(?![\r\n])/).length > unquotedText.split('\n').length;
   const newline = isCrOnly ? '\r' : '\n';
   const scores = DELIMITERS.map((delimiter) => {
@@ -42,7 +42,18 @@ function detectDialect(sample: string): Dialect {
     const { width, rowCount } = findCommonWidth(data);
     return rowCount * (width - 1);
   });
-  return { delimiter: DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',', newline };
+  const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  // A space that follows every delimiter, in the header too, belongs to the delimiter.
+  const isSpaced = unquotedText
+    .trimEnd()
+    .split(delimiter)
+    .slice(1)
+    .filter(Boolean)
+    .every((text) => text.startsWith(' '));
+  return {
+    delimiter: isSpaced && unquotedText.includes(`${delimiter} `) ? `${delimiter} ` : delimiter,
+    newline,
+  };
 }
 
 interface WindowRow {

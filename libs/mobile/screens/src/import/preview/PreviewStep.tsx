@@ -11,10 +11,12 @@ import {
   Screen,
   SegmentedControl,
   SkeletonRows,
+  spacing,
   Stack,
   Text,
 } from '@daykeep/ui';
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { getKindStyle } from '../importKinds';
 import type { LoadedSource } from '../useImportFiles';
 import { ColumnsStep } from './ColumnsStep';
@@ -75,7 +77,7 @@ export function PreviewStep({
   }
 
   const header = (
-    <Stack gap="lg">
+    <Stack gap="lg" style={styles.header}>
       <SourceSummary kind={source.kind} sourceName={sourceName} plan={plan} />
       {hasFailed ? (
         <Banner tone="error" message="Couldn’t prepare this file. Cancel and choose it again." />
@@ -127,6 +129,7 @@ export function PreviewStep({
         header={header}
         empty={plan ? emptyText : isUpdating && <SkeletonRows />}
         items={itemIndexes}
+        itemGap={0}
         getKey={(index) => `${listName}/${index}`}
         renderItem={(index) => (
           <CardRow position={getRowPosition(index, items.length)}>
@@ -137,3 +140,5 @@ export function PreviewStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

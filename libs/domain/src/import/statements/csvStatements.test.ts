@@ -9,6 +9,11 @@ test.each<[string, string | Buffer]>([
   ['tabs', PLAIN_CSV.replaceAll(',', '\t')],
   ['spaces after commas', PLAIN_CSV.replaceAll(',', ', ').replace('Salary', '"Salary"')],
   ['exponents', PLAIN_CSV.replace('1200.00', '1.2E+03')],
+  ['one Debit/Credit column', PLAIN_CSV.replace('Amount', 'Debit/Credit')],
+  [
+    'directions under Details',
+    'Details,Date,Description,Amount\nDEBIT,2027-02-03,Café Müller,42.50\nCREDIT,2027-02-14,Salary,1200',
+  ],
   ['CRLF line endings', PLAIN_CSV.replaceAll('\n', '\r\n')],
   ['CR line endings', PLAIN_CSV.replaceAll('\n', '\r')],
   ['a byte order mark', `\ufeff${PLAIN_CSV}`],

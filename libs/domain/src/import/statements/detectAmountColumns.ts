@@ -44,7 +44,10 @@ export function detectAmountColumns(profiles: ColumnProfile[]): AmountLayout {
   const numericColumns = profiles.filter(
     ({ content, amountsCents }) => content === 'amount' && amountsCents.some(Boolean),
   );
-  const unnamedColumns = numericColumns.filter(({ header }) => !header);
+  // A column of numbers under "Debit/Credit" holds signed amounts.
+  const unnamedColumns = numericColumns.filter(
+    ({ header }) => !header || header.role === 'direction',
+  );
   // Account and cheque numbers have neither a fraction nor a sign.
   const moneyColumns = unnamedColumns.filter(({ texts }) =>
     texts.some((text) => /^[-−(]|[.,]\d\d?\D*$/.test(text)),

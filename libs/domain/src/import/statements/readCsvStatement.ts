@@ -76,9 +76,13 @@ function findOtherColumns(profiles: ColumnProfile[]): StatementColumns {
   const dates = [...listNamed('date'), ...profiles];
   const directions = [
     ...listNamed('direction').filter(({ texts }) => texts.some(parseDirection)),
-    ...profiles.filter(({ content, header }) => content === 'direction' && !header),
+    ...profiles.filter(
+      ({ content, header }) => content === 'direction' && header?.role !== 'status',
+    ),
   ];
-  const [description = findRichestColumn(profiles), secondDescription] = listNamed('description');
+  const [description = findRichestColumn(profiles), secondDescription] = listNamed(
+    'description',
+  ).filter(({ content }) => content !== 'direction' && content !== 'empty');
   const account = listNamed('account').find(
     ({ content, texts }) => content === 'text' && new Set(texts).size > 1,
   );

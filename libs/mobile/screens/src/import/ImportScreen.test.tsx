@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PickSelection } from '../../../../../dev/fakes/FakeFilePicker';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 
@@ -7,7 +7,8 @@ async function pickFromTasks(selection: PickSelection): Promise<void> {
   filePicker.queueSelection(selection);
   fireEvent.press(screen.getByRole('tab', { name: 'Tasks' }));
   fireEvent.press(await screen.findByRole('button', { name: /^Import/ }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  const pickButton = await screen.findByRole('button', { name: 'Choose a file' });
+  await act(async () => fireEvent.press(pickButton));
 }
 
 test('a file of another kind than the screen suggests is imported as what it is', async () => {

@@ -1,13 +1,19 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
-export function ColorDot({ color, size = 8 }: { color: ColorName; size?: number }): ReactNode {
+export const ColorDot = memo(function ColorDot({
+  color,
+  size = 8,
+}: {
+  color: ColorName;
+  size?: number;
+}): ReactNode {
   const { colors } = useTheme();
   return (
     <View
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: colors[color] }}
     />
   );
-}
+});

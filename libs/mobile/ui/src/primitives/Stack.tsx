@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { mapToStyles } from '../theme/createStyles';
 import { spacing } from '../theme/metrics';
 
 interface StackProps extends ViewProps {
@@ -18,13 +19,8 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps): ReactNode {
-  const layout = {
-    gap: gap === 'none' ? 0 : spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex,
-  };
-  return <View {...viewProps} style={[layout, style]} />;
+  const layout = { alignItems: align, justifyContent: justify, flex };
+  return <View {...viewProps} style={[gapStyles[gap], layout, style]} />;
 }
 
 /** Lays its children out in a row, centred vertically. */
@@ -40,7 +36,10 @@ export function Inline({
       {...stackProps}
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
+      style={[styles.row, isWrapping && styles.wrapping, style]}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(mapToStyles({ ...spacing, none: 0 }, (gap) => ({ gap })));
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrapping: { flexWrap: 'wrap' } });

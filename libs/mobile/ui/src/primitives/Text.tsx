@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { useTheme } from '../theme/ThemeProvider';
+import { createStyles, mapToStyles } from '../theme/createStyles';
 import { fonts, maxFontScale, typography, type TextVariant } from '../theme/typography';
 
 export interface TextProps extends NativeTextProps {
@@ -23,19 +23,25 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
-        typography[variant],
-        { color: colors[color] },
+        variantStyles[variant],
+        colorStyles[color],
         align && { textAlign: align },
-        weight && { fontFamily: fonts[weight] },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        weight && weightStyles[weight],
+        isTabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+// A screen has hundreds of texts, so they share their style objects.
+const variantStyles = StyleSheet.create(typography);
+const weightStyles = StyleSheet.create(mapToStyles(fonts, (fontFamily) => ({ fontFamily })));
+const useColorStyles = createStyles(({ colors }) => mapToStyles(colors, (color) => ({ color })));
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -14,3 +14,12 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return styles;
   };
 }
+
+/** Returns one style for each of `tokens`, under the token's name. */
+export function mapToStyles<Name extends string, Value, Style>(
+  tokens: Record<Name, Value>,
+  createStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, createStyle(value)]);
+  return Object.fromEntries(entries);
+}

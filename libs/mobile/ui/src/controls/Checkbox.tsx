@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -35,6 +35,9 @@ export function Checkbox({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const pressScale = useSharedValue(1);
+  // Most boxes in a list are never checked, so the mark's SVG mounts at the first check.
+  const [hasMark, setHasMark] = useState(isChecked);
+  if (isChecked && !hasMark) setHasMark(true);
   const shape = { borderRadius: (radii.checkbox * size) / sizes.checkbox };
 
   const boxStyle = useAnimatedStyle(() => ({ transform: [{ scale: pressScale.get() }] }));
@@ -81,7 +84,9 @@ export function Checkbox({
             markStyle,
           ]}
         >
-          <Icon icon={Check} color="onPrimary" size={Math.min(size * 0.66, 24)} strokeWidth={3} />
+          {hasMark && (
+            <Icon icon={Check} color="onPrimary" size={Math.min(size * 0.66, 24)} strokeWidth={3} />
+          )}
         </Animated.View>
       </Animated.View>
     </Touchable>

@@ -29,6 +29,9 @@ interface ListBodyProps<Item> extends ListSlots {
 /** How far beyond the viewport rows are mounted: about four rows. */
 const DRAW_DISTANCE = 250;
 
+// FlashList commits and measures each batch before the first paint. Its default is two rows.
+const firstRenderOptions = { initialDrawBatchSize: 8 };
+
 // Anchoring would hide a record added at the top of the list.
 const scrollAnchoring = { disabled: true };
 
@@ -61,6 +64,7 @@ export function ListBody<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}
+      overrideProps={firstRenderOptions}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={scrollAnchoring}
       refreshControl={refreshControl}

@@ -4,12 +4,14 @@ import { useAppSelector } from '@daykeep/state/app';
 import { selectActiveProjects, selectArchivedProjects } from '@daykeep/state/tasks';
 import { Card, IconTile, Inline, ProgressRing, spacing, Stack, Text } from '@daykeep/ui';
 import Archive from 'lucide-react-native/icons/archive';
-import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useAppNavigation } from '../../navigation/hooks';
 import { formatProgress, useProjectProgress } from './useProjectProgress';
 
 const GRAPHIC_SIZE = 32;
+/** The cards that fit across a phone. The others mount after the first paint. */
+const VISIBLE_CARD_COUNT = 3;
 
 /** The horizontal list of projects at the top of Tasks. */
 export const ProjectCards = memo(function ProjectCards(): ReactNode {
@@ -17,31 +19,36 @@ export const ProjectCards = memo(function ProjectCards(): ReactNode {
   const projects = useAppSelector(selectActiveProjects);
   const archivedCount = useAppSelector(selectArchivedProjects).length;
   if (projects.length === 0 && archivedCount === 0) return null;
+  const archivedCard =
+    archivedCount > 0 ? (
+      <SummaryCard
+        title="Archived"
+        subtitle={formatCount(archivedCount, 'project')}
+        onPress={() => navigation.navigate('ArchivedProjects')}
+      >
+        <IconTile icon={Archive} color="slate" size={GRAPHIC_SIZE} shape="circle" />
+      </SummaryCard>
+    ) : null;
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={projects}
+      renderItem={renderProject}
+      initialNumToRender={VISIBLE_CARD_COUNT}
+      ListFooterComponent={archivedCard}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={styles.content}
-    >
-      {projects.map((project) => (
-        <ProjectCard key={project.id} project={project} />
-      ))}
-      {archivedCount > 0 && (
-        <SummaryCard
-          title="Archived"
-          subtitle={formatCount(archivedCount, 'project')}
-          onPress={() => navigation.navigate('ArchivedProjects')}
-        >
-          <IconTile icon={Archive} color="slate" size={GRAPHIC_SIZE} shape="circle" />
-        </SummaryCard>
-      )}
-    </ScrollView>
+    />
   );
 });
 
-function ProjectCard({ project }: { project: Project }): ReactNode {
+function renderProject({ item }: ListRenderItemInfo<Project>): ReactElement {
+  return <ProjectCard project={item} />;
+}
+
+const ProjectCard = memo(function ProjectCard({ project }: { project: Project }): ReactNode {
   const navigation = useAppNavigation();
   const progress = useProjectProgress(project.id);
   return (
@@ -59,7 +66,7 @@ function ProjectCard({ project }: { project: Project }): ReactNode {
       />
     </SummaryCard>
   );
-}
+});
 
 interface SummaryCardProps {
   title: string;

@@ -1,16 +1,16 @@
-import { getSpentFraction, type CategoryBudget } from '@daykeep/domain/finance';
+import { getSpentFraction, type Category, type CategoryBudget } from '@daykeep/domain/finance';
 import { useFormatter } from '@daykeep/state/app';
 import { Inline, ListRow, ProgressBar, Stack, Text } from '@daykeep/ui';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CategoryIcon } from '../parts/CategoryIcon';
 
-export function BudgetRow({
+export const BudgetRow = memo(function BudgetRow({
   budget,
   onPress,
 }: {
   budget: CategoryBudget;
-  onPress?: () => void;
+  onPress?: (category: Category) => void;
 }): ReactNode {
   const { category, limitCents, spentCents, remainingCents } = budget;
   const { formatMoney } = useFormatter();
@@ -42,9 +42,9 @@ export function BudgetRow({
       aria-label={`${category.name}, ${remainingText}, ${detail}`}
       title={title}
       leading={<CategoryIcon category={category} />}
-      onPress={onPress}
+      onPress={onPress && (() => onPress(category))}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { paddingVertical: 2 }, name: { flexShrink: 1 } });

@@ -9,7 +9,7 @@ import { useAppSelector } from '@daykeep/state/app';
 import { selectMonthSummary } from '@daykeep/state/finance';
 import { EmptyRow, ListRow, SectionListBody } from '@daykeep/ui';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { ImportLink } from '../../common/ImportLink';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -33,22 +33,24 @@ export function BudgetsView({
   );
   const editAction = { label: 'Edit', onPress: () => navigation.navigate('Budgets', { month }) };
 
-  function openTransactions(category: Category | undefined): void {
-    navigation.navigate('TransactionList', {
-      title: category?.name ?? NO_CATEGORY_LABEL,
-      filter: { categoryIds: [category?.id ?? null], ...getMonthRange(month) },
-    });
-  }
+  const openTransactions = useCallback(
+    (category: Category | undefined): void => {
+      navigation.navigate('TransactionList', {
+        title: category?.name ?? NO_CATEGORY_LABEL,
+        filter: { categoryIds: [category?.id ?? null], ...getMonthRange(month) },
+      });
+    },
+    [navigation, month],
+  );
 
   function renderItem(item: CategoryBudget | CategoryAmount): ReactNode {
-    const onPress = (): void => openTransactions(item.category);
-    if ('limitCents' in item) return <BudgetRow budget={item} onPress={onPress} />;
+    if ('limitCents' in item) return <BudgetRow budget={item} onPress={openTransactions} />;
     return (
       <ListRow
         title={item.category?.name ?? NO_CATEGORY_LABEL}
         leading={<CategoryIcon category={item.category} />}
         trailing={<MoneyText variant="small" amountCents={item.amountCents} />}
-        onPress={onPress}
+        onPress={() => openTransactions(item.category)}
       />
     );
   }

@@ -51,6 +51,6 @@ div[style*='z-index: -1'] > div[aria-hidden='true'] {
 }
 
 /* On a phone, `aria-hidden` also stops focus from reaching the app under the lock screen. */
-#lockable-content[aria-hidden='true'] * {
-  visibility: hidden !important;
+#lockable-content[aria-hidden='true'] {
+  visibility: hidden;
 }

@@ -8,6 +8,8 @@ export interface PreviewHandle {
   updateSettings(changes: Partial<PreviewSettings>): void;
   /** Resolves when every write made so far is in IndexedDB. */
   flushStorage(): Promise<void>;
+  /** Writes entries into one of the fakes' stored maps. Reload afterwards. */
+  importEntries(mapName: string, entries: [string, unknown][]): void;
   /** Removes all of the app's data, as an uninstall does. Reload afterwards. */
   eraseStorage(): Promise<void>;
 }

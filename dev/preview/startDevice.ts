@@ -48,6 +48,10 @@ export async function startDevice(): Promise<PreviewHandle> {
       applySettings(services);
     },
     flushStorage: () => storage.flush(),
+    importEntries(mapName, entries) {
+      const map = storage.createMap(mapName);
+      for (const [key, value] of entries) map.set(key, value);
+    },
     eraseStorage: () => storage.erase(),
   };
 }

@@ -1,9 +1,7 @@
-import { execFile } from 'node:child_process';
 import { appendFileSync } from 'node:fs';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import {
   areServerPackagesInstalled,
   MISSING_SERVER_PACKAGES_MESSAGE,
@@ -12,20 +10,10 @@ import {
 } from '../../dev/serverPackages';
 import { createRunDatabaseUrl, dropDatabase } from './database';
 import { setRunEnvironment } from './runEnvironment';
-import { startServerProcess, type ServerProcess } from './startServerProcess';
+import { startPreview } from './startPreview';
+import { startServerProcess } from './startServerProcess';
 
-const VITE_PATH = 'node_modules/vite/bin/vite.js';
-const VITE_OPTIONS = ['--config', 'dev/preview/vite.config.mts'];
 const SERVER_LOG_PATH = path.join(REPOSITORY_ROOT, 'test-results/server.log');
-
-async function startPreview(): Promise<ServerProcess> {
-  if (process.env.E2E_REUSE_BUILD !== '1') {
-    await promisify(execFile)(process.execPath, [VITE_PATH, 'build', ...VITE_OPTIONS], {
-      cwd: REPOSITORY_ROOT,
-    });
-  }
-  return startServerProcess([VITE_PATH, 'preview', ...VITE_OPTIONS, '--port=0'], REPOSITORY_ROOT);
-}
 
 /** Starts the preview and the server on free ports. Returns the teardown function. */
 export default async function setUpRun(): Promise<() => Promise<void>> {

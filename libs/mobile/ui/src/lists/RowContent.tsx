@@ -1,9 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import type { ColorName } from '../theme/colors';
+
+/** Above this, `value` goes below the title and `trailing` replaces the chevron. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.5;
 
 export interface RowContentProps {
   /** A string is drawn as body text of at most two lines. */
@@ -31,10 +34,13 @@ export function RowContent({
   value,
   hasChevron,
 }: RowContentProps): ReactNode {
+  // Read without a subscription, which every row of a long list would pay for.
+  const isTextLarge = PixelRatio.getFontScale() > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isValueBeside = Boolean(value) && !isTextLarge;
   return (
     <>
       {leading}
-      <View style={value ? styles.textBesideValue : styles.text}>
+      <View style={isValueBeside ? styles.textBesideValue : styles.text}>
         {typeof title === 'string' ? (
           <Text
             color={isCompleted ? 'textMuted' : titleColor}
@@ -53,14 +59,15 @@ export function RowContent({
               </Text>
             )
           : subtitle}
+        {value && isTextLarge ? <Text color="textMuted">{value}</Text> : null}
       </View>
-      {value ? (
+      {isValueBeside ? (
         <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       ) : null}
       {trailing}
-      {hasChevron && (
+      {hasChevron && !(isTextLarge && trailing) && (
         <View style={styles.chevron}>
           <Icon icon={ChevronRight} color="textMuted" size={18} />
         </View>

@@ -30,18 +30,11 @@ export default defineConfig(({ command }) => {
     cacheDir: getPath('../../.cache/vite'),
     appType: 'mpa',
     clearScreen: false,
-    plugins: [
-      createWorkletsPlugin(workletsCacheDirectory),
-      react({ jsxImportSource: 'preview-jsx' }),
-    ],
+    plugins: [createWorkletsPlugin(workletsCacheDirectory), react()],
     define,
     resolve: {
       extensions,
-      alias: [
-        { find: /^react-native$/, replacement: 'react-native-web' },
-        // Adds the system's text size, which react-native-web lacks.
-        { find: 'preview-jsx', replacement: getPath('jsx') },
-      ],
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     },
     optimizeDeps: {
       rolldownOptions: {

@@ -1,3 +1,5 @@
+const { format } = require('node:util');
+
 require('react-native-gesture-handler/jestSetup');
 
 // Starting the app can take seconds on a busy machine, and `findBy` queries default to one.
@@ -21,4 +23,27 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: () => viewport,
     measureItemLayout: () => ({ ...viewport, height: 50 }),
   };
+});
+
+// The preview is a production build, so only these tests see React's development warnings.
+const ALLOWED_MESSAGES = [
+  // react-native-modal still reads it. React Native 0.86 keeps it as a stub.
+  /^InteractionManager has been deprecated/,
+  // Sagas, timers and animations update the whole app between a test's steps.
+  /^An update to .* inside a test was not wrapped in act/,
+];
+const unexpectedMessages = [];
+
+for (const level of ['error', 'warn']) {
+  console[level] = (...values) => {
+    const message = format(...values);
+    if (!ALLOWED_MESSAGES.some((pattern) => pattern.test(message))) {
+      unexpectedMessages.push(new Error(`console.${level}: ${message}`));
+    }
+  };
+}
+
+afterEach(() => {
+  const errors = unexpectedMessages.splice(0);
+  if (errors.length > 0) throw new Error(errors.map(({ stack }) => stack).join('\n\n'));
 });

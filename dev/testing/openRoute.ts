@@ -7,6 +7,7 @@ function getRootNavigation(): AppNavigation {
     ({ props }: { props: { route?: { name: string }; navigation?: unknown } }) =>
       props.route?.name === 'Tabs' && props.navigation !== undefined,
   );
+  if (!tabs) throw new Error('The Tabs route is not rendered');
   return tabs.props.navigation;
 }
 

@@ -42,9 +42,9 @@ function createParams({ store }: LocalDatabase, routeName: RouteName): object {
 async function reportChartLayouts(): Promise<void> {
   const layout = { x: 0, y: 0, width: 320, height: 120 };
   for (const image of screen.queryAllByRole('img')) {
-    for (const view of image.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
-      await act(async () => fireEvent(view, 'layout', { nativeEvent: { layout } }));
-    }
+    // An event on the image itself bubbles to the nearest ancestor with a handler.
+    const [view = image] = image.findAll(({ type, props }) => type === 'View' && props.onLayout);
+    await act(async () => fireEvent(view, 'layout', { nativeEvent: { layout } }));
   }
 }
 
@@ -53,7 +53,7 @@ test(
   'every route renders the sample data',
   async () => {
     let sampleDatabase!: LocalDatabase;
-    await renderApp({
+    const { biometrics } = await renderApp({
       async seed(database, seededServices) {
         sampleDatabase = database;
         await addSampleRecords(database, seededServices);
@@ -62,15 +62,20 @@ test(
         database.records.create('note', { title: 'Plan', body: 'Two', conflictOfId: noteId });
         const device = await openDevice(seededServices);
         await enrollBiometrics(seededServices, device, TEST_KEYS.vaultKey);
-        device.settings.update({ biometricEnabled: false });
+        seededServices.biometrics.outcome = 'cancelled';
       },
     });
+    biometrics.outcome = 'succeeded';
     const failedRouteNames: RouteName[] = [];
 
     for (const routeName of Object.keys(routes) as RouteName[]) {
       await openRoute(routeName, createParams(sampleDatabase, routeName));
       await reportChartLayouts();
-      if (screen.queryByText(/^(Something went wrong|This item no longer exists)$/)) {
+      if (
+        screen.queryByText(
+          /^(Something went wrong|Passwords are locked|This item no longer exists)$/,
+        )
+      ) {
         failedRouteNames.push(routeName);
       }
       await returnToTabs();

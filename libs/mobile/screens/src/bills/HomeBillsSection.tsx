@@ -1,9 +1,9 @@
 import { getBillOccurrenceKey, isDueSoon } from '@daykeep/domain/bills';
-import { formatCount } from '@daykeep/domain/text';
 import { useToday } from '@daykeep/state/app';
 import { useOpenBillOccurrences } from '@daykeep/state/bills';
-import { ListRow, RowGroup, Section } from '@daykeep/ui';
+import { RowGroup, Section } from '@daykeep/ui';
 import type { ReactNode } from 'react';
+import { MoreItemsRow } from '../common/MoreItemsRow';
 import { useAppNavigation } from '../navigation/hooks';
 import { BillRow } from './BillRow';
 
@@ -29,14 +29,7 @@ export function HomeBillsSection(): ReactNode {
             {...occurrence}
           />
         ))}
-        {hiddenCount > 0 && (
-          <ListRow
-            title={formatCount(hiddenCount, 'more bill')}
-            titleColor="accent"
-            hasChevron
-            onPress={openBills}
-          />
-        )}
+        {hiddenCount > 0 && <MoreItemsRow count={hiddenCount} noun="bill" onPress={openBills} />}
       </RowGroup>
     </Section>
   );

@@ -1,10 +1,10 @@
 import { getOccurrenceKey } from '@daykeep/domain/calendar';
-import { formatCount } from '@daykeep/domain/text';
 import { useAppSelector, useNow, useToday } from '@daykeep/state/app';
 import { selectEventOccurrences } from '@daykeep/state/calendar';
-import { EmptyRow, ListRow, RowGroup, Section } from '@daykeep/ui';
+import { EmptyRow, RowGroup, Section } from '@daykeep/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
+import { MoreItemsRow } from '../common/MoreItemsRow';
 import { openTab, useAppNavigation } from '../navigation/hooks';
 import { EventRow } from './agenda/EventRow';
 
@@ -44,12 +44,7 @@ export function HomeScheduleSection(): ReactNode {
           <EventRow key={getOccurrenceKey(occurrence)} occurrence={occurrence} date={today} />
         ))}
         {hiddenCount > 0 && (
-          <ListRow
-            title={formatCount(hiddenCount, 'more event')}
-            titleColor="accent"
-            hasChevron
-            onPress={openCalendar}
-          />
+          <MoreItemsRow count={hiddenCount} noun="event" onPress={openCalendar} />
         )}
       </RowGroup>
     </Section>

@@ -104,7 +104,7 @@ export function ResultStep({ run, onUndo, onRestart }: ResultStepProps): ReactNo
           <Banner
             tone="warning"
             title="Delete the file you exported"
-            message={`Anyone who opens ${run.sourceName} can read your passwords. Delete it from your files, their trash and any cloud folder.`}
+            message={`Anyone who opens ${run.sourceName} can read your passwords. Delete it from your files, their bin and any cloud folder.`}
           />
         ) : null}
         {isActive || run.status === 'undone' ? null : (

@@ -1,9 +1,9 @@
-import { formatCount } from '@daykeep/domain/text';
 import { useAppSelector, useToday } from '@daykeep/state/app';
 import { selectTasksDueByToday } from '@daykeep/state/tasks';
-import { EmptyRow, ListRow, RowGroup, Section } from '@daykeep/ui';
+import { EmptyRow, RowGroup, Section } from '@daykeep/ui';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
+import { MoreItemsRow } from '../common/MoreItemsRow';
 import { openTab, useAppNavigation } from '../navigation/hooks';
 import { TaskRow } from './TaskRow';
 
@@ -41,14 +41,7 @@ export function HomeTasksSection(): ReactNode {
         {tasks.slice(0, MAX_ROW_COUNT).map((task) => (
           <TaskRow key={task.id} task={task} listDate={today} />
         ))}
-        {hiddenCount > 0 && (
-          <ListRow
-            title={formatCount(hiddenCount, 'more task')}
-            titleColor="accent"
-            hasChevron
-            onPress={openTasks}
-          />
-        )}
+        {hiddenCount > 0 && <MoreItemsRow count={hiddenCount} noun="task" onPress={openTasks} />}
       </RowGroup>
     </Section>
   );

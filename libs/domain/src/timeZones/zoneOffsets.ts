@@ -50,9 +50,12 @@ function getZone(timeZone: string): Zone {
 
 // Reads the digits of `format`, which needs neither `formatToParts` nor `longOffset` from Hermes.
 function measureOffsetMs(format: Intl.DateTimeFormat, instantMs: number): number {
-  const digitGroups = format.format(instantMs).match(/\d+/g) ?? [];
+  const text = format.format(instantMs);
+  const digitGroups = text.match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = digitGroups.map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute) - instantMs;
+  // On iOS the user's 12-hour setting can override `hourCycle`.
+  const hourOfDay = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour % 24;
+  return Date.UTC(year, month - 1, day, hourOfDay, minute) - instantMs;
 }
 
 function measureSpan(format: Intl.DateTimeFormat, spanIndex: number): OffsetSpan {

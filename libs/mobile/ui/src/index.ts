@@ -1,17 +1,11 @@
 export { UiProvider } from './UiProvider';
 
-export { applyOpacity, getPaletteColor, paletteColors } from './theme/colors';
+export { applyOpacity, paletteColors } from './theme/colors';
 export type { ColorName, PaletteColor } from './theme/colors';
 export { createStyles } from './theme/createStyles';
-export { durationsMs, radii, sizes, spacing } from './theme/metrics';
-export {
-  ThemeProvider,
-  themes,
-  useTheme,
-  type ColorScheme,
-  type Theme,
-} from './theme/ThemeProvider';
-export { fonts, maxFontScale, typography, type TextVariant } from './theme/typography';
+export { durationsMs, sizes, spacing } from './theme/metrics';
+export { useTheme, type ColorScheme } from './theme/ThemeProvider';
+export { fonts, maxFontScale, typography } from './theme/typography';
 
 export type { Action } from './primitives/Action';
 export { ColorDot } from './primitives/ColorDot';
@@ -20,7 +14,7 @@ export { IconTile } from './primitives/IconTile';
 export { Logo } from './primitives/Logo';
 export { Inline, Stack } from './primitives/Stack';
 export { Text, type TextProps } from './primitives/Text';
-export { Touchable, type TouchableProps } from './primitives/Touchable';
+export { Touchable } from './primitives/Touchable';
 export { UserActivityContext, UserActivityView } from './primitives/userActivity';
 
 export { FormBody, ScrollBody, StaticBody } from './screen/bodies';
@@ -33,15 +27,15 @@ export { SectionListBody } from './screen/SectionListBody';
 export { TabBar, type TabItem } from './screen/TabBar';
 
 export { Card } from './lists/Card';
-export { flattenSections, getRowPosition } from './lists/flattenSections';
-export type { ListEntry, ListSection, RowPosition } from './lists/flattenSections';
+export { getRowPosition } from './lists/flattenSections';
+export type { ListSection, RowPosition } from './lists/flattenSections';
 export { ListRow, type ListRowProps } from './lists/ListRow';
 export { CardRow, Divider, RowGroup } from './lists/RowGroup';
 export { Section, SectionHeader } from './lists/Section';
 export { SwipeRow, type SwipeAction } from './lists/SwipeRow';
 export { SwitchRow } from './lists/SwitchRow';
 
-export { Button, type ButtonProps, type ButtonVariant } from './controls/Button';
+export { Button, type ButtonProps } from './controls/Button';
 export { Checkbox } from './controls/Checkbox';
 export { Chip, ChipGroup } from './controls/Chip';
 export { IconButton } from './controls/IconButton';
@@ -60,7 +54,7 @@ export { SearchField } from './fields/SearchField';
 export { TextField, type TextFieldProps } from './fields/TextField';
 
 export { ColorPicker } from './pickers/ColorPicker';
-export { catalogIconNames, getCatalogIcon, type CatalogIconName } from './pickers/iconCatalog';
+export { getCatalogIcon, type CatalogIconName } from './pickers/iconCatalog';
 export { IconPicker } from './pickers/IconPicker';
 
 export { Badge, CountBadge } from './feedback/Badge';
@@ -72,11 +66,10 @@ export { Skeleton, SkeletonRows } from './feedback/Skeleton';
 export { useAnnouncement } from './feedback/useAnnouncement';
 
 export { ActionSheet, type MenuAction } from './overlays/ActionSheet';
-export type { ChoiceOptions, ConfirmChoice } from './overlays/ConfirmDialog';
 export { useIsScreenFocused } from './screen/useIsScreenFocused';
 export { useIsContentCovered } from './overlays/ContentCoveredContext';
 export { OptionSheet, type SheetOption } from './overlays/OptionSheet';
 export { OverlayProvider } from './overlays/OverlayProvider';
-export { Sheet, type SheetProps } from './overlays/Sheet';
-export { useSnackbar, type SnackbarOptions } from './overlays/SnackbarProvider';
-export { useChoice, useConfirm, type ConfirmOptions } from './overlays/useConfirm';
+export { Sheet } from './overlays/Sheet';
+export { useSnackbar } from './overlays/SnackbarProvider';
+export { useChoice, useConfirm } from './overlays/useConfirm';

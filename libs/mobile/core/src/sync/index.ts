@@ -1,7 +1,6 @@
 export { retryUnreadableEnvelopes } from './applyEnvelope';
 export * from './EnvelopeCodec';
 export { pullChanges } from './pullChanges';
-export type { RejectionReason } from './pushChanges';
 export * from './runSyncCycle';
 export type { SyncContext, SyncTransport } from './SyncContext';
 export * from './syncStorage';

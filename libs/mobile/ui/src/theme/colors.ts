@@ -74,11 +74,6 @@ export const darkColors: Record<ColorName, string> = {
   slate: '#94a3b8',
 };
 
-/** Narrows a stored colour name, falling back to slate for an unknown one. */
-export function getPaletteColor(name: string | null | undefined): PaletteColor {
-  return paletteColors.find((color) => color === name) ?? 'slate';
-}
-
 /** Appends `opacity` (0 to 1) to a six-digit `hexColor`. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   return (

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { Note } from './records';
 
 export interface NoteGroups {
@@ -9,11 +10,8 @@ export interface NoteGroups {
 
 /** Keeps the order of `notes` within each group. */
 export function groupNotes(notes: readonly Note[]): NoteGroups {
-  const conflictsByOriginalId = new Map<string, Note[]>();
-  for (const copy of notes.filter((note) => note.conflictOfId)) {
-    const originalId = copy.conflictOfId as string;
-    conflictsByOriginalId.set(originalId, [...(conflictsByOriginalId.get(originalId) ?? []), copy]);
-  }
+  const copies = notes.filter((note) => note.conflictOfId);
+  const conflictsByOriginalId = groupBy(copies, (copy) => copy.conflictOfId as string);
   // Conflicts are rare, and a lookup for each of 5,000 notes is half of a save on Hermes.
   const hasConflicts = conflictsByOriginalId.size > 0;
   const pinned: Note[] = [];

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { COMMON_WORDS } from './commonWords';
 
 export type PasswordStrength = 'weak' | 'fair' | 'strong';
@@ -31,11 +32,7 @@ const CLASS_SIZES: [RegExp, number][] = [
   [/[^a-zA-Z\d]/, 20],
 ];
 
-const commonWordsByPrefix = new Map<string, string[]>();
-for (const word of COMMON_WORDS) {
-  const prefix = word.slice(0, MIN_TOKEN_LENGTH);
-  commonWordsByPrefix.set(prefix, [...(commonWordsByPrefix.get(prefix) ?? []), word]);
-}
+const commonWordsByPrefix = groupBy(COMMON_WORDS, (word) => word.slice(0, MIN_TOKEN_LENGTH));
 
 const predictablePairs = new Set<string>();
 for (const sequence of `${SEQUENCES} ${KEYBOARD_COLUMNS}`.split(' ')) {

@@ -1,3 +1,4 @@
+import { groupBy } from '@daykeep/domain/collections';
 import { toLocalDate, toLocalTime } from '@daykeep/domain/dates';
 import { formatReminderBody, formatReminderId, type Reminder } from '@daykeep/domain/reminders';
 import { useFormatter, useToday } from '@daykeep/state/app';
@@ -18,12 +19,7 @@ import { PermissionBanner } from './PermissionBanner';
 import { useUpcomingReminders } from './useUpcomingReminders';
 
 function groupByFireDate(reminders: readonly Reminder[]): [string, Reminder[]][] {
-  const remindersByDate = new Map<string, Reminder[]>();
-  for (const reminder of reminders) {
-    const date = toLocalDate(reminder.fireAt);
-    remindersByDate.set(date, [...(remindersByDate.get(date) ?? []), reminder]);
-  }
-  return [...remindersByDate];
+  return [...groupBy(reminders, ({ fireAt }) => toLocalDate(fireAt))];
 }
 
 export function RemindersScreen(): ReactNode {

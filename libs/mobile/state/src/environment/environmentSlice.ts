@@ -1,9 +1,8 @@
 import type { LocaleSettings, PlatformServices } from '@daykeep/core/platform';
 import { toLocalDate } from '@daykeep/domain/dates';
+import { MINUTE_MS } from '@daykeep/domain/timeZones';
 import { createAction, createReducer, type Reducer } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-
-const MINUTE_MS = 60_000;
 
 /** The readings of the device that screens depend on. */
 export interface EnvironmentState {

@@ -1,3 +1,4 @@
+import { groupBy } from '@daykeep/domain/collections';
 import { toLocalDate } from '@daykeep/domain/dates';
 import {
   getGoalFraction,
@@ -20,15 +21,9 @@ export type GoalsState = { records: RecordsState; environment: EnvironmentState 
 
 const NO_ENTRIES: readonly GoalEntry[] = [];
 
-const groupEntriesByGoal = memoizeByIdentity((entries: readonly GoalEntry[]) => {
-  const entriesByGoalId = new Map<string, GoalEntry[]>();
-  for (const entry of entries) {
-    const goalEntries = entriesByGoalId.get(entry.goalId);
-    if (goalEntries) goalEntries.push(entry);
-    else entriesByGoalId.set(entry.goalId, [entry]);
-  }
-  return entriesByGoalId;
-});
+const groupEntriesByGoal = memoizeByIdentity((entries: readonly GoalEntry[]) =>
+  groupBy(entries, ({ goalId }) => goalId),
+);
 
 const sortEntries = memoizeByIdentity((entries: readonly GoalEntry[]): readonly GoalEntry[] =>
   [...entries].sort(

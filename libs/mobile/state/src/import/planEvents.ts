@@ -1,4 +1,5 @@
 import type { RecordRepository } from '@daykeep/core/records';
+import { groupBy } from '@daykeep/domain/collections';
 import type { CalendarEvent } from '@daykeep/domain/calendar';
 import { toLocalDate } from '@daykeep/domain/dates';
 import type { EventFields, ImportedEvent, ParsedCalendar, Steps } from '@daykeep/domain/import';
@@ -63,16 +64,10 @@ export function* planEvents(
   state: AppState,
   calendar: ParsedCalendar,
 ): Steps<ImportPlan> {
-  const replacementsBySeriesId = new Map<string, CalendarEvent[]>();
-  for (const event of selectRecords(state, 'event')) {
-    const seriesId = event.occurrence?.seriesId;
-    if (seriesId)
-      replacementsBySeriesId.set(seriesId, [
-        ...(replacementsBySeriesId.get(seriesId) ?? []),
-        event,
-      ]);
-    yield;
-  }
+  const replacementsBySeriesId = groupBy(
+    selectRecords(state, 'event'),
+    ({ occurrence }) => occurrence?.seriesId,
+  );
 
   const plan: ImportPlan = { writes: [], skippedItems: [...calendar.skippedItems] };
   const addWrites = (

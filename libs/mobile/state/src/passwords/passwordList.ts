@@ -5,6 +5,7 @@ import {
   SHORT_SLICE_DURATION_MS,
   yieldToEventLoop,
 } from '@daykeep/core/scheduling';
+import { groupBy } from '@daykeep/domain/collections';
 import type { PasswordEntry } from '@daykeep/domain/passwords';
 import { compareText, matchesSearchTerms, splitSearchTerms } from '@daykeep/domain/text';
 import { decryptPasswordEntry, type DecryptedEntry } from './decryptedEntries';
@@ -46,13 +47,7 @@ export async function loadPasswordList(
 }
 
 function groupByPassword(entries: DecryptedEntry[]): DecryptedEntry[][] {
-  const groupsByPassword = new Map<string, DecryptedEntry[]>();
-  for (const entry of entries) {
-    const group = groupsByPassword.get(entry.content.password) ?? [];
-    group.push(entry);
-    groupsByPassword.set(entry.content.password, group);
-  }
-  return [...groupsByPassword.values()];
+  return [...groupBy(entries, ({ content }) => content.password).values()];
 }
 
 /** Returns how many other entries have the password of the entry with `entryId`. */

@@ -6,8 +6,7 @@ import {
 } from '@daykeep/core/records';
 import type { RecordOf, RecordType } from '@daykeep/domain/records';
 import { compareText } from '@daykeep/domain/text';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '@daykeep/domain/timeZones';
 
 /**
  * The types that Recently deleted lists, with the fields that name a parent without which the

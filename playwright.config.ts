@@ -11,7 +11,8 @@ export default defineConfig({
   globalSetup: path.join(__dirname, 'e2e/support/globalSetup.ts'),
   fullyParallel: true,
   workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
-  retries: 0,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },

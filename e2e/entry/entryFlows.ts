@@ -12,8 +12,11 @@ export function getHeading({ page }: Device, name: string): Locator {
   return page.getByRole('heading', { name, exact: true });
 }
 
-export function fillField({ page }: Device, label: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+export async function fillField({ page }: Device, label: string, text: string): Promise<void> {
+  const field = page.getByRole('textbox', { name: label, exact: true });
+  // Unlike `fill`, a click waits for a closing sheet, which would take the focus back.
+  await field.click();
+  await field.fill(text);
 }
 
 /** Starts on Welcome. */

@@ -1,4 +1,4 @@
-import './definePlatformConstants';
+import './completeReactNativeWeb';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../apps/mobile/src/App';
 import { startDevice } from './startDevice';

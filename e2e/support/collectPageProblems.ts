@@ -3,8 +3,7 @@ import type { Page } from '@playwright/test';
 const IGNORED_MESSAGE_PATTERNS = [
   // Chromium reports every failed request and error status, including those that the app handles.
   /^Failed to load resource/,
-  // react-native-web: a browser has no hardware back button and no native animation driver.
-  /^BackHandler is not supported on web/,
+  // react-native-web: a browser has no native animation driver.
   /^Animated: `useNativeDriver` is not supported/,
 ];
 

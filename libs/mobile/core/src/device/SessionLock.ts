@@ -1,5 +1,6 @@
 import { hasTimedOut, type ClockReading } from '@daykeep/domain/lock';
 import type { Clock, LifecycleStatus, PlatformServices } from '../platform';
+import { ObservableValue } from '../storage';
 import type { Device } from './Device';
 
 const POLL_INTERVAL_MS = 1000;
@@ -18,29 +19,25 @@ export function readClock(clock: Clock): ClockReading {
 
 /** Locks once the device's timeout has passed since the last input or move to the background. */
 export class SessionLock {
-  private state: SessionState;
+  private readonly state: ObservableValue<SessionState>;
   private lastActive: ClockReading;
-  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly services: Pick<PlatformServices, 'appLifecycle' | 'clock'>,
     private readonly device: Device,
     isLocked: boolean,
   ) {
-    this.state = {
+    this.state = new ObservableValue<SessionState>({
       isLocked,
       isLockedInUse: false,
       lifecycleStatus: services.appLifecycle.getStatus(),
-    };
+    });
     this.lastActive = readClock(services.clock);
   }
 
-  readonly getState = (): SessionState => this.state;
+  readonly getState = (): SessionState => this.state.get();
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = (listener: () => void): (() => void) => this.state.subscribe(listener);
 
   /** Follows the clock and the app's lifecycle until the returned function is called. */
   start(): () => void {
@@ -72,16 +69,16 @@ export class SessionLock {
   private evaluateTimeout(): void {
     const { timeoutMin } = this.device.settings.get();
     const now = readClock(this.services.clock);
-    this.setLocked(this.state.isLocked || hasTimedOut(this.lastActive, now, timeoutMin));
+    this.setLocked(this.getState().isLocked || hasTimedOut(this.lastActive, now, timeoutMin));
   }
 
   private setLocked(isLocked: boolean): void {
+    const previous = this.getState();
     const lifecycleStatus = this.services.appLifecycle.getStatus();
-    if (isLocked === this.state.isLocked && lifecycleStatus === this.state.lifecycleStatus) return;
+    if (isLocked === previous.isLocked && lifecycleStatus === previous.lifecycleStatus) return;
     const isLockedInUse =
       isLocked &&
-      (this.state.isLocked ? this.state.isLockedInUse : this.state.lifecycleStatus === 'active');
-    this.state = { isLocked, isLockedInUse, lifecycleStatus };
-    this.listeners.forEach((listener) => listener());
+      (previous.isLocked ? previous.isLockedInUse : previous.lifecycleStatus === 'active');
+    this.state.set({ isLocked, isLockedInUse, lifecycleStatus });
   }
 }

@@ -1,2 +1,3 @@
 export * from './createClosableStorage';
+export * from './ObservableValue';
 export * from './StoredValue';

@@ -1,23 +1,28 @@
 import type { SecretKey } from '../keys';
+import { ObservableValue } from '../storage';
 
 /** The screens that share one unlock: all of Passwords, or one document's. */
 export type VaultScope = 'passwords' | `document/${string}`;
 
+interface ScopedKey {
+  scope: VaultScope;
+  vaultKey: SecretKey;
+}
+
 /** The only holder of the vault key. It keeps the key while a screen retains the key's scope. */
 export class VaultSession {
-  private unlocked: { scope: VaultScope; vaultKey: SecretKey } | null = null;
+  private readonly unlocked = new ObservableValue<ScopedKey | null>(null);
   private readonly retainedScopes: VaultScope[] = [];
-  private readonly listeners = new Set<() => void>();
 
   getKey(scope: VaultScope): SecretKey | null {
-    return this.unlocked?.scope === scope ? this.unlocked.vaultKey : null;
+    const unlocked = this.unlocked.get();
+    return unlocked?.scope === scope ? unlocked.vaultKey : null;
   }
 
   /** Returns false, and keeps nothing, when the screen that asked has been left or locked. */
   unlock(scope: VaultScope, vaultKey: SecretKey): boolean {
     if (!this.retainedScopes.includes(scope)) return false;
-    this.unlocked = { scope, vaultKey };
-    this.listeners.forEach((listener) => listener());
+    this.unlocked.set({ scope, vaultKey });
     return true;
   }
 
@@ -31,15 +36,11 @@ export class VaultSession {
     };
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.unlocked.subscribe;
 
   // The bytes are not zeroed: a save in progress would go on to encrypt with zeros.
   private dropUnretainedKey(): void {
-    if (!this.unlocked || this.retainedScopes.includes(this.unlocked.scope)) return;
-    this.unlocked = null;
-    this.listeners.forEach((listener) => listener());
+    const unlocked = this.unlocked.get();
+    if (unlocked && !this.retainedScopes.includes(unlocked.scope)) this.unlocked.set(null);
   }
 }

@@ -1,3 +1,4 @@
+import { ObservableValue } from '@daykeep/core/storage';
 import type { ImportSource } from '@daykeep/domain/import';
 import type { Runtime } from '../app';
 import { memoizeByIdentity } from '../records';
@@ -25,34 +26,29 @@ export function countWritesByAction({ writes }: ImportPlan): ImportRun['countsBy
 
 /** Outlives the Import screen, so that the user can look at the result and then undo it. */
 export class ImportSession {
-  private run: ImportRun | null = null;
+  private readonly run = new ObservableValue<ImportRun | null>(null);
   private journal: ImportJournal | null = null;
-  private readonly listeners = new Set<() => void>();
 
   constructor(private readonly runtime: Runtime) {}
 
   /** Returns the latest import since the app started. */
-  readonly getRun = (): ImportRun | null => this.run;
+  readonly getRun = this.run.get;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.run.subscribe;
 
   /** Does nothing while an import or an undo is in progress. Never rejects. */
   async startImport(
     plan: ImportPlan,
     source: Pick<ImportRun, 'kind' | 'sourceName'>,
   ): Promise<void> {
-    if (isRunActive(this.run)) return;
+    if (isRunActive(this.getRun())) return;
     const journal = new ImportJournal(this.runtime.database.records, this.runtime.store.getState);
     this.journal = journal;
     const counts = {
       countsByAction: countWritesByAction(plan),
       skippedCount: plan.skippedItems.length,
     };
-    this.run = { ...source, ...counts, status: 'importing', percent: 0 };
-    this.updateRun({});
+    this.run.set({ ...source, ...counts, status: 'importing', percent: 0 });
     await applyImportPlan(journal, plan, this.reportProgress).then(
       () => this.updateRun({ status: 'imported' }),
       () => this.updateRun({ status: 'importFailed' }),
@@ -61,7 +57,7 @@ export class ImportSession {
 
   /** Never rejects. */
   async undoImport(): Promise<void> {
-    if (!this.journal || isRunActive(this.run)) return;
+    if (!this.journal || isRunActive(this.getRun())) return;
     this.updateRun({ status: 'undoing', percent: 0 });
     try {
       await this.journal.undo(this.reportProgress);
@@ -74,12 +70,12 @@ export class ImportSession {
 
   private readonly reportProgress = (fraction: number): void => {
     const percent = Math.floor(fraction * 100);
-    if (percent !== this.run?.percent) this.updateRun({ percent });
+    if (percent !== this.getRun()?.percent) this.updateRun({ percent });
   };
 
   private updateRun(changes: Partial<ImportRun>): void {
-    this.run = this.run && { ...this.run, ...changes };
-    this.listeners.forEach((listener) => listener());
+    const run = this.getRun();
+    if (run) this.run.set({ ...run, ...changes });
   }
 }
 

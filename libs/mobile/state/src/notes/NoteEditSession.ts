@@ -1,6 +1,7 @@
+import { ObservableValue } from '@daykeep/core/storage';
 import { deriveNoteTitle, renameWikiLinks, type Note } from '@daykeep/domain/notes';
 import { splitIntoChunks } from '@daykeep/domain/text';
-import { ObservableValue, type IndexSource } from '../search';
+import type { IndexSource } from '../search';
 import { getLiveNoteCatalog } from './noteCatalog';
 import { redirectBacklinks } from './redirectBacklinks';
 

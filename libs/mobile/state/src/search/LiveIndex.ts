@@ -1,9 +1,9 @@
 import { getLiveRecord } from '@daykeep/core/records';
 import { forEachInSlices } from '@daykeep/core/scheduling';
+import { ObservableValue } from '@daykeep/core/storage';
 import type { RecordOf, RecordType } from '@daykeep/domain/records';
 import type { Runtime } from '../app';
 import { selectRecords } from '../records';
-import { ObservableValue } from './ObservableValue';
 
 export type IndexSource = Pick<Runtime, 'database' | 'store'>;
 

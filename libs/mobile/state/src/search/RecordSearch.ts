@@ -1,4 +1,5 @@
 import { forEachInSlices, yieldToEventLoop } from '@daykeep/core/scheduling';
+import { ObservableValue } from '@daykeep/core/storage';
 import type { RecordOf } from '@daykeep/domain/records';
 import {
   SEARCHABLE_FIELDS,
@@ -11,7 +12,6 @@ import { splitSearchTerms } from '@daykeep/domain/text';
 import { findTransactions, getNoteIndex, selectMonthPartitions } from '../finance';
 import { memoizeByIdentity } from '../records';
 import { LiveIndex, type IndexSource } from './LiveIndex';
-import { ObservableValue } from './ObservableValue';
 
 const DEFAULT_GROUP_LIMIT = 4;
 

@@ -1,4 +1,3 @@
 export * from './hooks';
 export * from './LiveIndex';
 export * from './RecordSearch';
-export * from './ObservableValue';

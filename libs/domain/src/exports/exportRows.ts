@@ -1,5 +1,6 @@
 import { toLocalDate } from '../dates';
 import type { Transaction } from '../finance';
+import { formatDecimalAmount } from '../money';
 import type { Note } from '../notes';
 import type { Task } from '../tasks';
 
@@ -66,21 +67,17 @@ export function isNoteInRange({ createdAt, updatedAt }: Note, range: ExportRange
   return isInRange(toLocalDate(createdAt), range) || isInRange(toLocalDate(updatedAt), range);
 }
 
-function formatDecimal(amountCents: number, isNegative: boolean): string {
-  const digits = String(amountCents).padStart(3, '0');
-  return `${isNegative ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
-}
-
 /** `Amount` is the change to the balance of `Account`. A split has one row for each part. */
 export function createFinanceRows(
   transaction: Transaction,
   names: FinanceNames,
 ): ExportRow<'finance'>[] {
   const { type } = transaction;
+  const sign = type === 'expense' || type === 'transfer' ? -1 : 1;
   return (transaction.splits ?? [transaction]).map(({ amountCents, categoryId }) => ({
     Date: transaction.date,
     Type: transaction.isAdjustment ? 'adjustment' : type,
-    Amount: formatDecimal(amountCents, type === 'expense' || type === 'transfer'),
+    Amount: formatDecimalAmount(sign * amountCents, '.'),
     Currency: names.currencyCode,
     Account: names.getAccountName(transaction.accountId) ?? '',
     'To account': names.getAccountName(transaction.destinationAccountId) ?? '',

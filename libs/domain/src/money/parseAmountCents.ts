@@ -31,11 +31,17 @@ export function parseAmountCents(text: string, decimalSeparator: string): number
   return cents > 0 && NEGATIVE_MARKS.test(prefix + suffix) ? -cents : cents;
 }
 
+/** Returns two fraction digits and no grouping: -5 gives `-0.05`. */
+export function formatDecimalAmount(amountCents: number, decimalSeparator: string): string {
+  const digits = String(Math.abs(amountCents)).padStart(3, '0');
+  return (amountCents < 0 ? '-' : '') + digits.slice(0, -2) + decimalSeparator + digits.slice(-2);
+}
+
 /** Returns the text that an amount field starts with, which `parseAmountCents` reads back. */
 export function formatAmountInput(amountCents: number, decimalSeparator: string): string {
-  const digits = String(Math.abs(amountCents)).padStart(3, '0');
-  const fractionText = amountCents % 100 === 0 ? '' : decimalSeparator + digits.slice(-2);
-  return (amountCents < 0 ? '-' : '') + digits.slice(0, -2) + fractionText;
+  return amountCents % 100 === 0
+    ? String(amountCents / 100)
+    : formatDecimalAmount(amountCents, decimalSeparator);
 }
 
 function toLatinDigits(text: string): string {

@@ -2,8 +2,13 @@ import type { RecordRepository } from '@daykeep/core/records';
 import { toLocalDate } from '@daykeep/domain/dates';
 import { createTaskDraft, type Task, type TaskDraft } from '@daykeep/domain/tasks';
 import { readEnvironment, type EnvironmentState } from '@daykeep/state/environment';
-import { recordsChanged, recordsReducer, type RecordsState } from '@daykeep/state/records';
-import { completeTask, createTask, selectAllOpenTasks, type Undo } from '@daykeep/state/tasks';
+import {
+  recordsChanged,
+  recordsReducer,
+  type RecordsState,
+  type Undo,
+} from '@daykeep/state/records';
+import { completeTask, createTask, selectAllOpenTasks } from '@daykeep/state/tasks';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { setUpTestDevice } from '../../dev/setUpTestDevice';
 

@@ -1,10 +1,9 @@
 import type { RecordType } from '@daykeep/domain/records';
 import { useRecordRepository } from '@daykeep/state/app';
+import type { Undo } from '@daykeep/state/records';
 import { useSnackbar } from '@daykeep/ui';
 import { useCallback } from 'react';
 import { useAttemptWrite } from './useAttemptWrite';
-
-type Undo = () => void;
 
 /** Like `useAttemptWrite`, then shows `message` with Undo. `write` returns its own reversal. */
 export function useUndoableWrite(): (message: string, write: () => Undo) => boolean {

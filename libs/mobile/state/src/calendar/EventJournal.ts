@@ -1,7 +1,6 @@
 import type { RecordRepository } from '@daykeep/core/records';
 import type { CalendarEvent, EventInput } from '@daykeep/domain/calendar';
-
-export type Undo = () => void;
+import type { Undo } from '../records';
 
 /** Writes events and remembers how to reverse each write. */
 export class EventJournal {

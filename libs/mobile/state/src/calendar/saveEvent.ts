@@ -17,8 +17,9 @@ import {
   type EventTarget,
   type SeriesScope,
 } from '@daykeep/domain/calendar';
+import type { Undo } from '../records';
 import type { CalendarState } from './CalendarState';
-import { EventJournal, type Undo } from './EventJournal';
+import { EventJournal } from './EventJournal';
 import { selectReplacements } from './seriesIndex';
 
 interface SeriesEditContext {

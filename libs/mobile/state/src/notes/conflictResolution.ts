@@ -1,8 +1,7 @@
 import { getCopyTitle, getTitleKey, type Note } from '@daykeep/domain/notes';
+import type { Undo } from '../records';
 import type { IndexSource } from '../search';
 import { redirectBacklinks } from './redirectBacklinks';
-
-type Undo = () => void;
 
 /** Gives the original the copy's content, so that its id, pin and backlinks stay. */
 export function replaceOriginalWithCopy(source: IndexSource, original: Note, copy: Note): Undo {

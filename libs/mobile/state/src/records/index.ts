@@ -2,3 +2,4 @@ export * from './createIncrementalSort';
 export * from './matchRecordChanges';
 export * from './recordsSlice';
 export * from './selectors';
+export type * from './Undo';

@@ -1,8 +1,7 @@
 import type { RecordRepository } from '@daykeep/core/records';
 import { toLocalDate } from '@daykeep/domain/dates';
+import type { Undo } from '../records';
 import { addNextOccurrence, returnToOccurrence } from './nextOccurrence';
-
-export type Undo = () => void;
 
 /**
  * Marks a task done at `now` (epoch milliseconds), adds its next occurrence if it repeats, and

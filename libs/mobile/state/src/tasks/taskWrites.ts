@@ -8,8 +8,9 @@ import {
   type Task,
   type TaskDraft,
 } from '@daykeep/domain/tasks';
+import type { Undo } from '../records';
 import { addNextOccurrence, returnToOccurrence } from './nextOccurrence';
-import { completeTask, reopenTask, type Undo } from './taskCompletion';
+import { completeTask, reopenTask } from './taskCompletion';
 
 /** `now` is in epoch milliseconds. */
 export function createTask(records: RecordRepository, draft: TaskDraft, now: number): Task {

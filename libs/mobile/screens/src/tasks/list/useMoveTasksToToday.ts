@@ -1,7 +1,8 @@
 import type { Task } from '@daykeep/domain/tasks';
 import { formatCount } from '@daykeep/domain/text';
 import { useRecordRepository, useToday } from '@daykeep/state/app';
-import { rescheduleTask, type Undo } from '@daykeep/state/tasks';
+import type { Undo } from '@daykeep/state/records';
+import { rescheduleTask } from '@daykeep/state/tasks';
 import { useCallback } from 'react';
 import { useUndoableBatch } from '../useUndoableBatch';
 

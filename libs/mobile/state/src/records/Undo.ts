@@ -1,0 +1,2 @@
+/** Reverses the write that returned it. */
+export type Undo = () => void;

@@ -22,7 +22,7 @@ export interface QuickAddResult {
 export function parseQuickAdd(text: string, context: QuickAddContext): QuickAddResult {
   let remainingText = text;
   function consumeMatch<Value>(match: TextMatch<Value> | null): TextMatch<Value> | null {
-    if (match) remainingText = blankOut(remainingText, match);
+    if (match) remainingText = maskMatch(remainingText, match);
     return match;
   }
 
@@ -38,7 +38,7 @@ export function parseQuickAdd(text: string, context: QuickAddContext): QuickAddR
 }
 
 /** Keeps the length of `text`, so that the indexes of later matches stay valid. */
-function blankOut(text: string, { index, text: matchedText }: TextMatch<unknown>): string {
+function maskMatch(text: string, { index, text: matchedText }: TextMatch<unknown>): string {
   const { length } = matchedText;
   return text.slice(0, index) + ' '.repeat(length) + text.slice(index + length);
 }

@@ -32,7 +32,7 @@ function toLibraryWeekday(index: number, ordinal?: number): Weekday {
   return new Weekday((index + 6) % 7, ordinal);
 }
 
-function nullIfEmpty<Item>(items: Item[]): Item[] | null {
+function convertEmptyToNull<Item>(items: Item[]): Item[] | null {
   return items.length > 0 ? items : null;
 }
 
@@ -78,14 +78,14 @@ export class DayPattern {
       interval: SINGLE_PERIOD_INTERVAL,
       dtstart: new Date(firstDay * DAY_MS),
       wkst: toLibraryWeekday(this.filter.weekStartIndex),
-      byweekday: nullIfEmpty(
+      byweekday: convertEmptyToNull(
         weekdays.map(({ index, ordinal }) => toLibraryWeekday(index, ordinal)),
       ),
-      bymonth: nullIfEmpty(months),
-      bymonthday: nullIfEmpty(monthDays),
-      byyearday: nullIfEmpty(yearDays),
-      byweekno: nullIfEmpty(weekNumbers),
-      bysetpos: nullIfEmpty(setPositions),
+      bymonth: convertEmptyToNull(months),
+      bymonthday: convertEmptyToNull(monthDays),
+      byyearday: convertEmptyToNull(yearDays),
+      byweekno: convertEmptyToNull(weekNumbers),
+      bysetpos: convertEmptyToNull(setPositions),
     };
   }
 }

@@ -47,7 +47,7 @@ function DocumentDetail({ document, vaultKey }: DocumentDetailProps): ReactNode 
   const attemptWrite = useAttemptWrite();
   const writeWithUndo = useUndoableWrite();
   const folders = useAppSelector(selectFolders);
-  const { status, withCopy } = usePlaintextCopies(document, vaultKey);
+  const { status, readPlaintextCopy } = usePlaintextCopies(document, vaultKey);
   const [isMoveSheetVisible, setMoveSheetVisible] = useState(false);
   const { id: documentId, title, mime } = document;
   const needsOtherApp = getDocumentFormat(document) === 'other';
@@ -55,7 +55,7 @@ function DocumentDetail({ document, vaultKey }: DocumentDetailProps): ReactNode 
 
   function shareDocument(): Promise<void> {
     const mimeType = mime ?? 'application/octet-stream';
-    return withCopy((path) => shareSheet.shareFile({ path, mimeType }));
+    return readPlaintextCopy((path) => shareSheet.shareFile({ path, mimeType }));
   }
 
   function removeDocument(): void {

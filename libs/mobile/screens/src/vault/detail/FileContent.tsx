@@ -16,7 +16,7 @@ interface FileContentProps {
 /** Downloads and decrypts a file that the app can show itself. */
 export function FileContent({ document, vaultKey, children }: FileContentProps): ReactNode {
   const { crypto, fileSystem } = usePlatformServices();
-  const { status, withCopy } = usePlaintextCopies(document, vaultKey);
+  const { status, readPlaintextCopy } = usePlaintextCopies(document, vaultKey);
   const [content, setContent] = useState<string | null>(null);
 
   async function readContent(path: string): Promise<string> {
@@ -25,7 +25,7 @@ export function FileContent({ document, vaultKey, children }: FileContentProps):
   }
 
   function loadContent(): Promise<void> {
-    return withCopy(async (path) => setContent(await readContent(path)));
+    return readPlaintextCopy(async (path) => setContent(await readContent(path)));
   }
 
   // A document's file never changes, so it is loaded once.

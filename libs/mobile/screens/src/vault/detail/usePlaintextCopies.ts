@@ -16,7 +16,7 @@ export type CopyStatus =
 interface PlaintextCopies {
   status: CopyStatus;
   /** Decrypts the document and passes the copy's path to `readCopy`. Never rejects. */
-  withCopy(readCopy: (path: string) => Promise<unknown>): Promise<void>;
+  readPlaintextCopy(readCopy: (path: string) => Promise<unknown>): Promise<void>;
 }
 
 /**
@@ -40,7 +40,7 @@ export function usePlaintextCopies(
     };
   }, []);
 
-  async function withCopy(readCopy: (path: string) => Promise<unknown>): Promise<void> {
+  async function readPlaintextCopy(readCopy: (path: string) => Promise<unknown>): Promise<void> {
     setStatus({ stage: 'decrypting' });
     try {
       const copy = await createPlaintextCopy(runtime, document, vaultKey, (progress) =>
@@ -55,5 +55,5 @@ export function usePlaintextCopies(
     }
   }
 
-  return { status, withCopy };
+  return { status, readPlaintextCopy };
 }

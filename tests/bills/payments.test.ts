@@ -83,6 +83,19 @@ describe('two phones', () => {
     expect(otherPhone.getSummary().spendingCents).toBe(900_00);
   });
 
+  test('keep both skips of different occurrences', async () => {
+    const { phone, otherPhone, synchronizePhones } = await setUpPhones();
+    const bill = createBill(phone.records);
+    await synchronizePhones();
+
+    setBillOccurrenceSkipped(phone.records, { ...bill }, '2027-01-15', true);
+    setBillOccurrenceSkipped(otherPhone.records, { ...bill }, '2027-02-15', true);
+    await synchronizePhones();
+
+    expect(readOccurrenceStatus(phone.records, bill, '2027-01-15')).toBe('skipped');
+    expect(readOccurrenceStatus(phone.records, bill, '2027-02-15')).toBe('skipped');
+  });
+
   test('keep a corrected amount when the other pays later', async () => {
     const { phone, otherPhone, synchronizePhones, payOn, paymentId } = await setUpSharedBill();
     payOn(phone);

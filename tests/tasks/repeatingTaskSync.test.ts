@@ -1,5 +1,5 @@
 import { createTaskDraft } from '@daykeep/domain/tasks';
-import { completeTask, createTask } from '@daykeep/state/tasks';
+import { completeTask, createTask, skipOccurrence } from '@daykeep/state/tasks';
 import { createInMemorySyncServer } from '../../apps/server/dev/inMemorySyncServer';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { SimulatedPhone } from '../sync/SimulatedPhone';
@@ -41,6 +41,18 @@ test.each([0, 10])(
     expect(listOpenTasks(second)).toEqual(listOpenTasks(first));
   },
 );
+
+test('a late skip does not return a later occurrence that the other phone skipped', async () => {
+  skipOccurrence(first.records, taskId, '2027-01-12');
+  for (const { id } of listOpenTasks(first)) skipOccurrence(first.records, id, '2027-01-12');
+  clock.advance(DAY_MS);
+  skipOccurrence(second.records, taskId, '2027-01-13');
+
+  await synchronizePhones();
+
+  expect(listOpenTasks(first)).toMatchObject([{ dueAt: '2027-01-26' }]);
+  expect(listOpenTasks(second)).toEqual(listOpenTasks(first));
+});
 
 test('a late completion does not undo an edit of the next occurrence', async () => {
   completeTask(first.records, taskId, clock.now());

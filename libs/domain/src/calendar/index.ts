@@ -2,6 +2,7 @@ export * from './eventEdit';
 export * from './eventForm';
 export * from './eventLabels';
 export * from './EventSeries';
+export * from './exclusions';
 export * from './monthGrid';
 export * from './occurrences';
 export * from './records';

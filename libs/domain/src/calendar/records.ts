@@ -30,10 +30,12 @@ export const eventSchema = z
     location: createTextSchema(500).nullable().default(null),
     notes: createTextSchema(20_000).nullable().default(null),
     repeatRule: repeatRuleSchema.optional(),
-    /** The starts of the occurrences that were removed from the series. */
+    /** The starts of the occurrences that an imported file or an earlier app version removed. */
     excludedStarts: z.array(eventTimeSchema).optional(),
-    /** Set on an event that replaces one occurrence of a series. */
+    /** Set on an event that replaces or deletes one occurrence of a series. */
     occurrence: z.looseObject({ seriesId: recordIdSchema, startAt: eventTimeSchema }).optional(),
+    /** Deletes `occurrence`. As a record of its own, it conflicts with no other deletion. */
+    isExclusion: z.boolean().optional(),
     /** The UID of the imported iCalendar event. */
     importUid: z.string().optional(),
   })
@@ -44,15 +46,23 @@ export const eventSchema = z
 export type CalendarEvent = RecordWith<typeof eventSchema>;
 export type EventInput = z.input<typeof eventSchema>;
 
-/** Holds repeating events and their replacements. Other events are partitioned by start month. */
+/** An exclusion has its own id, so that a deleted replacement can still be restored. */
+export function getExceptionIdentity(
+  { seriesId, startAt }: NonNullable<EventInput['occurrence']>,
+  isExclusion = false,
+): string[] {
+  return isExclusion ? [seriesId, startAt, 'exclusion'] : [seriesId, startAt];
+}
+
+/** Holds repeating events and their exceptions. Other events are partitioned by start month. */
 export const SERIES_PARTITION = 'series';
 
 export const eventDefinition = defineRecord({
   schema: eventSchema,
   getPartition: ({ repeatRule, occurrence, startAt }) =>
     repeatRule || occurrence ? SERIES_PARTITION : startAt.slice(0, 7),
-  getIdentity: ({ occurrence, importUid }) => {
-    if (occurrence) return [occurrence.seriesId, occurrence.startAt];
+  getIdentity: ({ occurrence, isExclusion, importUid }) => {
+    if (occurrence) return getExceptionIdentity(occurrence, isExclusion);
     return importUid ? [importUid] : null;
   },
 });

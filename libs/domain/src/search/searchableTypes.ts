@@ -39,8 +39,9 @@ export const SEARCHABLE_FIELDS: { [Type in IndexedType]: SearchableFields<Record
     getSortKey: (task) => (task.status === 'done' ? '0' : '1') + getRecencyKey(task),
   },
   event: {
-    ...TITLE_FIELDS,
-    getBody: ({ location, notes }) => joinLines([location, notes]),
+    getTitle: ({ title, isExclusion }) => (isExclusion ? '' : title),
+    getBody: ({ location, notes, isExclusion }) =>
+      isExclusion ? '' : joinLines([location, notes]),
     getSortKey: ({ startAt, id }) => `${startAt} ${id}`,
   },
   note: {

@@ -1,5 +1,9 @@
 import type { RecordRepository } from '@daykeep/core/records';
-import type { CalendarEvent, EventInput } from '@daykeep/domain/calendar';
+import {
+  getExceptionIdentity,
+  type CalendarEvent,
+  type EventInput,
+} from '@daykeep/domain/calendar';
 import type { Undo } from '../records';
 
 /** Writes events and remembers how to reverse each write. */
@@ -26,14 +30,17 @@ export class EventJournal {
 
   create(input: EventInput): CalendarEvent {
     const event = this.records.create('event', input);
-    this.undoSteps.push(() => this.records.remove('event', event.id));
+    // A withdrawal loses to another device's deletion of the same occurrence.
+    const undoMethod = event.isExclusion ? 'withdraw' : 'remove';
+    this.undoSteps.push(() => this.records[undoMethod]('event', event.id));
     return event;
   }
 
-  /** A replacement that moved with its series keeps its id, which `create` would overwrite. */
-  createReplacement(input: EventInput, seriesId: string, startAt: string): void {
+  /** An exception that moved with its series keeps its id, which `create` would overwrite. */
+  createException(input: EventInput, seriesId: string, startAt: string): void {
     const occurrence = { seriesId, startAt };
-    const holder = this.records.get('event', this.records.deriveId('event', [seriesId, startAt]));
+    const id = this.records.deriveId('event', getExceptionIdentity(occurrence, input.isExclusion));
+    const holder = this.records.get('event', id);
     const isIdTaken =
       holder && (holder.occurrence?.seriesId !== seriesId || holder.occurrence.startAt !== startAt);
     if (isIdTaken) this.update(this.create(input), { occurrence });

@@ -1,6 +1,6 @@
 import type { RecordRepository } from '@daykeep/core/records';
 import {
-  getOriginalStartAt,
+  EXCLUSION_FIELDS,
   getRuleBefore,
   getSeriesDate,
   type EventTarget,
@@ -9,7 +9,7 @@ import {
 import type { Undo } from '../records';
 import type { CalendarState } from './CalendarState';
 import { EventJournal } from './EventJournal';
-import { selectReplacements } from './seriesIndex';
+import { selectExceptions } from './seriesIndex';
 
 export function deleteEvent(
   records: RecordRepository,
@@ -26,16 +26,13 @@ export function deleteEvent(
     if (!series || !seriesEvent) return journal.remove(event);
 
     if (scope === 'this') {
-      const excludedStarts = [...(seriesEvent.excludedStarts ?? []), getOriginalStartAt(target)];
-      journal.update(seriesEvent, { excludedStarts });
+      journal.createException(EXCLUSION_FIELDS, seriesEvent.id, getSeriesDate(series, target));
       if (event.occurrence) journal.remove(event);
       return;
     }
     if (scope === 'all') journal.remove(seriesEvent);
     else journal.update(seriesEvent, { repeatRule: getRuleBefore(series, target) });
     const firstDate = scope === 'all' ? undefined : getSeriesDate(series, target);
-    selectReplacements(state, series, firstDate).forEach((replacement) =>
-      journal.remove(replacement),
-    );
+    selectExceptions(state, series, firstDate).forEach((exception) => journal.remove(exception));
   });
 }

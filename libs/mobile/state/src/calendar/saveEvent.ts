@@ -20,7 +20,7 @@ import {
 import type { Undo } from '../records';
 import type { CalendarState } from './CalendarState';
 import { EventJournal } from './EventJournal';
-import { selectReplacements } from './seriesIndex';
+import { selectExceptions } from './seriesIndex';
 
 interface SeriesEditContext {
   journal: EventJournal;
@@ -70,7 +70,7 @@ function updateSingleEvent(journal: EventJournal, target: EventTarget, edit: Eve
 
 function replaceOccurrence({ journal, series, target, edit: { values } }: SeriesEditContext): void {
   const input = { ...toEventDetails(values), ...toEventTimeFields(values.times, target.timeZone) };
-  journal.createReplacement(input, series.event.id, getOriginalStartAt(target));
+  journal.createException(input, series.event.id, getOriginalStartAt(target));
 }
 
 function splitSeries(context: SeriesEditContext): void {
@@ -102,10 +102,10 @@ function moveExceptions(
   excludedStarts: string[],
   firstDate: string,
 ): void {
-  const replacements = selectReplacements(state, series, firstDate);
+  const exceptions = selectExceptions(state, series, firstDate);
   if (!nextEvent.repeatRule) {
     if (nextEvent.excludedStarts) journal.update(nextEvent, { excludedStarts: undefined });
-    return replacements.forEach((replacement) => journal.remove(replacement));
+    return exceptions.forEach((exception) => journal.remove(exception));
   }
 
   const nextSeries = new EventSeries(nextEvent);
@@ -118,15 +118,15 @@ function moveExceptions(
     );
     journal.update(nextEvent, { excludedStarts: laterStarts.map(moveStart) });
   }
-  for (const replacement of replacements) {
-    // A replacement follows the series in the details that it has not overridden.
+  for (const exception of exceptions) {
+    // An exception follows the series in the details that it has not overridden.
     const inheritedDetails = Object.entries(edit.changedDetails).filter(([name]) =>
-      areValuesEqual(replacement[name], series.event[name]),
+      areValuesEqual(exception[name], series.event[name]),
     );
     const occurrence = {
       seriesId: nextEvent.id,
-      startAt: moveStart(replacement.occurrence.startAt),
+      startAt: moveStart(exception.occurrence.startAt),
     };
-    journal.update(replacement, { ...Object.fromEntries(inheritedDetails), occurrence });
+    journal.update(exception, { ...Object.fromEntries(inheritedDetails), occurrence });
   }
 }

@@ -5,7 +5,7 @@ import {
   type EventTarget,
 } from '@daykeep/domain/calendar';
 import type { CalendarState } from './CalendarState';
-import { selectReplacements, selectSeriesIndex } from './seriesIndex';
+import { selectExceptions, selectSeriesIndex } from './seriesIndex';
 
 export function selectOccurrenceTarget(
   state: CalendarState,
@@ -36,8 +36,9 @@ export function selectEventTarget(
   if (!series) return selectOccurrenceTarget(state, getFirstOccurrence(event, timeZone));
 
   const day = startAt && series.getSeriesDay(startAt);
-  const replacement = selectReplacements(state, series).find(
-    ({ occurrence }) => series.getSeriesDay(occurrence.startAt) === day,
+  const replacement = selectExceptions(state, series).find(
+    ({ occurrence, isExclusion }) =>
+      !isExclusion && series.getSeriesDay(occurrence.startAt) === day,
   );
   if (replacement) return selectEventTarget(state, replacement);
 

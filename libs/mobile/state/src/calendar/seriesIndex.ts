@@ -2,24 +2,25 @@ import { EventSeries, SERIES_PARTITION, type CalendarEvent } from '@daykeep/doma
 import { memoizeByIdentity, selectPartition } from '../records';
 import type { CalendarState } from './CalendarState';
 
-/** An event that stands in for one occurrence of a series. */
-export type Replacement = CalendarEvent & Required<Pick<CalendarEvent, 'occurrence'>>;
+/** An event that replaces or deletes one occurrence of a series. */
+export type SeriesException = CalendarEvent & Required<Pick<CalendarEvent, 'occurrence'>>;
 
 export interface SeriesIndex {
   seriesById: Map<string, EventSeries>;
-  replacementsBySeriesId: Map<string, Replacement[]>;
-  replacements: Replacement[];
+  exceptionsBySeriesId: Map<string, SeriesException[]>;
+  /** The exceptions that are shown: all but the exclusions. */
+  replacements: SeriesException[];
 }
 
 // An unchanged series keeps its object, and so its cached occurrences, when another is edited.
 const seriesByEvent = new WeakMap<CalendarEvent, { key: string; series: EventSeries }>();
 
-function isReplacement(event: CalendarEvent): event is Replacement {
+function isException(event: CalendarEvent): event is SeriesException {
   return event.occurrence !== undefined;
 }
 
-function getSeries(event: CalendarEvent, replacements: Replacement[]): EventSeries {
-  const replacedStarts = replacements.map(({ occurrence }) => occurrence.startAt);
+function getSeries(event: CalendarEvent, exceptions: SeriesException[]): EventSeries {
+  const replacedStarts = exceptions.map(({ occurrence }) => occurrence.startAt);
   const key = replacedStarts.join();
   const cached = seriesByEvent.get(event);
   if (cached?.key === key) return cached.series;
@@ -32,21 +33,21 @@ function getSeries(event: CalendarEvent, replacements: Replacement[]): EventSeri
 export const getSeriesIndex = memoizeByIdentity((events: readonly CalendarEvent[]): SeriesIndex => {
   const index: SeriesIndex = {
     seriesById: new Map(),
-    replacementsBySeriesId: new Map(),
+    exceptionsBySeriesId: new Map(),
     replacements: [],
   };
   for (const event of events) {
-    if (!isReplacement(event)) continue;
-    const siblings = index.replacementsBySeriesId.get(event.occurrence.seriesId) ?? [];
+    if (!isException(event)) continue;
+    const siblings = index.exceptionsBySeriesId.get(event.occurrence.seriesId) ?? [];
     siblings.push(event);
-    index.replacementsBySeriesId.set(event.occurrence.seriesId, siblings);
-    index.replacements.push(event);
+    index.exceptionsBySeriesId.set(event.occurrence.seriesId, siblings);
+    if (!event.isExclusion) index.replacements.push(event);
   }
   for (const event of events) {
-    if (isReplacement(event)) continue;
+    if (isException(event)) continue;
     index.seriesById.set(
       event.id,
-      getSeries(event, index.replacementsBySeriesId.get(event.id) ?? []),
+      getSeries(event, index.exceptionsBySeriesId.get(event.id) ?? []),
     );
   }
   return index;
@@ -56,15 +57,13 @@ export function selectSeriesIndex(state: CalendarState): SeriesIndex {
   return getSeriesIndex(selectPartition(state, 'event', SERIES_PARTITION));
 }
 
-/** The replacements of the occurrences of `series` from the series date `firstDate` on. */
-export function selectReplacements(
+/** The exceptions to the occurrences of `series` from the series date `firstDate` on. */
+export function selectExceptions(
   state: CalendarState,
   series: EventSeries,
   firstDate?: string,
-): Replacement[] {
+): SeriesException[] {
   const firstDay = firstDate ? series.getSeriesDay(firstDate) : -Infinity;
-  const replacements = selectSeriesIndex(state).replacementsBySeriesId.get(series.event.id) ?? [];
-  return replacements.filter(
-    ({ occurrence }) => series.getSeriesDay(occurrence.startAt) >= firstDay,
-  );
+  const exceptions = selectSeriesIndex(state).exceptionsBySeriesId.get(series.event.id) ?? [];
+  return exceptions.filter(({ occurrence }) => series.getSeriesDay(occurrence.startAt) >= firstDay);
 }

@@ -1,6 +1,6 @@
 import type { RecordRepository } from '@daykeep/core/records';
 import { groupBy } from '@daykeep/domain/collections';
-import type { CalendarEvent } from '@daykeep/domain/calendar';
+import { EventSeries, type CalendarEvent } from '@daykeep/domain/calendar';
 import { toLocalDate } from '@daykeep/domain/dates';
 import type { EventFields, ImportedEvent, ParsedCalendar, Steps } from '@daykeep/domain/import';
 import areDeeplyEqual from 'fast-deep-equal';
@@ -37,20 +37,41 @@ function listEventWrites(existing: CalendarEvent | undefined, fields: EventField
     : [];
 }
 
-/** An occurrence that an earlier import replaced, and this file does not, returns to its series. */
+/** Returns a test of whether the user deleted the occurrence of `event` at a start. */
+function createExclusionTest(
+  event: CalendarEvent | undefined,
+  exclusions: CalendarEvent[],
+): (startAt: string) => boolean {
+  if (!event || exclusions.length === 0) return () => false;
+  const series = new EventSeries(event);
+  const excludedDays = new Set(
+    exclusions.map(({ occurrence }) => occurrence && series.getSeriesDay(occurrence.startAt)),
+  );
+  return (startAt) => excludedDays.has(series.getSeriesDay(startAt));
+}
+
+/**
+ * An occurrence that an earlier import replaced, and this file does not, returns to its series.
+ * One that the user deleted stays deleted for as long as its series exists.
+ */
 function listSeriesWrites(
   { uid, fields, replacements }: ImportedEvent,
   seriesId: string,
   existing: CalendarEvent | undefined,
-  existingReplacements: CalendarEvent[],
+  exceptions: CalendarEvent[],
 ): Write[] {
-  const staleEvents = new Set(
-    existingReplacements.filter(({ importUid }) => importUid?.startsWith(`${uid}/`)),
-  );
+  const exclusions = exceptions.filter(({ isExclusion }) => isExclusion);
+  const existingReplacements = exceptions.filter(({ isExclusion }) => !isExclusion);
+  const isExcluded = createExclusionTest(existing, exclusions);
+  const staleEvents = new Set([
+    ...existingReplacements.filter(({ importUid }) => importUid?.startsWith(`${uid}/`)),
+    ...(existing ? [] : exclusions),
+  ]);
   const writes = listEventWrites(existing, { ...fields, importUid: uid });
   for (const { replacedStartAt: startAt, fields: replacementFields } of replacements) {
     const match = existingReplacements.find(({ occurrence }) => occurrence?.startAt === startAt);
     if (match) staleEvents.delete(match);
+    else if (isExcluded(startAt)) continue;
     const identity = { importUid: `${uid}/${startAt}`, occurrence: { seriesId, startAt } };
     writes.push(...listEventWrites(match, { ...replacementFields, ...identity }));
   }
@@ -64,7 +85,7 @@ export function* planEvents(
   state: AppState,
   calendar: ParsedCalendar,
 ): Steps<ImportPlan> {
-  const replacementsBySeriesId = groupBy(
+  const exceptionsBySeriesId = groupBy(
     selectRecords(state, 'event'),
     ({ occurrence }) => occurrence?.seriesId,
   );
@@ -84,7 +105,7 @@ export function* planEvents(
   for (const item of calendar.items) {
     const id = records.deriveId('event', [item.uid]);
     const existing = records.get('event', id);
-    const writes = listSeriesWrites(item, id, existing, replacementsBySeriesId.get(id) ?? []);
+    const writes = listSeriesWrites(item, id, existing, exceptionsBySeriesId.get(id) ?? []);
     if (writes.length > 0) addWrites(item.fields, existing ? 'update' : 'add', writes);
     else plan.skippedItems.push({ title: item.fields.title, reason: DUPLICATE_REASON });
     yield;
@@ -93,7 +114,7 @@ export function* planEvents(
     const event = records.get('event', records.deriveId('event', [uid]));
     yield;
     if (!event) continue;
-    const events = [event, ...(replacementsBySeriesId.get(event.id) ?? [])];
+    const events = [event, ...(exceptionsBySeriesId.get(event.id) ?? [])];
     addWrites(
       event,
       'remove',

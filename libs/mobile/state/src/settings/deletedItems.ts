@@ -39,11 +39,16 @@ export type DeletedItem = {
   [Type in DeletedItemType]: { type: Type; record: RecordOf<Type> & { deletedAt: string } };
 }[DeletedItemType];
 
+/** An event's exclusions are deleted and restored with it, but are not items to the user. */
+function isListed({ type, record }: RecordEntry): boolean {
+  return type in PARENT_FIELDS_BY_TYPE && !record.isExclusion;
+}
+
 /** Most recently deleted first. A delete over 30 days old is left out before its purge, too. */
 export function listDeletedItems(entries: RecordEntry[], now: number): DeletedItem[] {
   const cutoffTime = new Date(now - DELETED_RETENTION_MS).toISOString();
   const items = entries.filter(
-    ({ type, record }) => type in PARENT_FIELDS_BY_TYPE && (record.deletedAt ?? '') > cutoffTime,
+    (entry) => isListed(entry) && (entry.record.deletedAt ?? '') > cutoffTime,
   ) as DeletedItem[];
   return items.sort((left, right) => compareText(right.record.deletedAt, left.record.deletedAt));
 }
@@ -101,5 +106,5 @@ export async function restoreDeletedItem(
   await store.forEachInBatches([...relatedEntries, item], ({ type, record }) =>
     records.restore(type, record.id),
   );
-  return relatedEntries.length;
+  return relatedEntries.filter(isListed).length;
 }

@@ -1,4 +1,5 @@
 export * from './deriveRecordId';
+export * from './keepConflictCopy';
 export * from './purgeDeletedRecords';
 export * from './recordEntry';
 export * from './RecordRepository';

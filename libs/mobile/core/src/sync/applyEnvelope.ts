@@ -1,5 +1,5 @@
 import type { StoredEnvelope } from '@daykeep/api-client';
-import type { RecordEntry } from '../records';
+import { keepConflictCopy, type RecordEntry } from '../records';
 import type { SyncContext } from './SyncContext';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
@@ -26,6 +26,7 @@ export function reconcileBackupVersion(
   const { store, crypto } = context;
   const pending = { baseVersionId: envelope.versionId, baseUpdatedAt: envelope.updatedAt };
   if (envelope.updatedAt < record.updatedAt) {
+    keepConflictCopy(store, context.codec.decryptEnvelope(envelope), record);
     store.writeEntry({ type, record, pending: { ...pending, isFromBackup: true } });
   } else if (envelope.deletedAt) {
     const updatedAt = new Date(Date.parse(envelope.updatedAt) + 1).toISOString();

@@ -53,7 +53,12 @@ describe('with the same keys', () => {
     const summary = await restoreBytes(source, bytes);
 
     expect(listNoteTitles(source)).toEqual(['New']);
-    expect(summary).toEqual({ restoredCount: 0, keptCount: 1, unreadableCount: 0 });
+    expect(summary).toEqual({
+      restoredCount: 0,
+      keptCount: 1,
+      conflictCopyCount: 0,
+      unreadableCount: 0,
+    });
   });
 
   test('a later backup replaces what an earlier one restored', async () => {
@@ -111,7 +116,12 @@ describe('with the same keys', () => {
 
     const summary = await restoreBytes(await createPhone(), bytes);
 
-    expect(summary).toEqual({ restoredCount: 0, keptCount: 0, unreadableCount: 1 });
+    expect(summary).toEqual({
+      restoredCount: 0,
+      keptCount: 0,
+      conflictCopyCount: 0,
+      unreadableCount: 1,
+    });
   });
 
   test('a restore that a full disk stopped is completed by a repeat after a restart', async () => {
@@ -128,7 +138,12 @@ describe('with the same keys', () => {
 
     const summary = await restoreBytes(target, bytes);
 
-    expect(summary).toEqual({ restoredCount: 1, keptCount: 1, unreadableCount: 0 });
+    expect(summary).toEqual({
+      restoredCount: 1,
+      keptCount: 1,
+      conflictCopyCount: 0,
+      unreadableCount: 0,
+    });
     expect(await readDocumentText(target, document)).toBe('the lease');
   });
 

@@ -148,7 +148,12 @@ test('a deleted document whose file is absent does not stop a backup', async () 
 
   const summary = await restoreBytes(await createPhone(), await createBackupBytes(phone));
 
-  expect(summary).toEqual({ restoredCount: 0, keptCount: 0, unreadableCount: 0 });
+  expect(summary).toEqual({
+    restoredCount: 0,
+    keptCount: 0,
+    conflictCopyCount: 0,
+    unreadableCount: 0,
+  });
 });
 
 test('a cancelled backup leaves no file', async () => {

@@ -1,6 +1,6 @@
 import { getRecordDefinition, type RecordType } from '@daykeep/domain/records';
 import { getBlobPath, storeBlob, type StorageContext } from '../files';
-import type { RecordEntry } from '../records';
+import { keepConflictCopy, type RecordEntry } from '../records';
 import { throwIfAborted } from '../scheduling';
 import type { BackupJobOptions } from './BackupJobOptions';
 import type { EntryConverter } from './createEntryConverter';
@@ -14,6 +14,8 @@ const UNCOUNTED_TYPES: RecordType[] = ['profile', 'notification'];
 export interface RestoreSummary {
   restoredCount: number;
   keptCount: number;
+  /** The device's versions that the backup replaced and that were kept as conflict copies. */
+  conflictCopyCount: number;
   /** Records that only a later version of the app can read. They were skipped. */
   unreadableCount: number;
 }
@@ -31,7 +33,7 @@ export async function mergeBackup(
 ): Promise<RestoreSummary> {
   const { database } = context;
   const { store, blobUploads } = database;
-  const summary = { restoredCount: 0, keptCount: 0, unreadableCount: 0 };
+  const summary = { restoredCount: 0, keptCount: 0, conflictCopyCount: 0, unreadableCount: 0 };
   const hasOnlyProfile = store.listLoadedEntries().every(({ type }) => type === 'profile');
   const stepCount = backup.recordFrames.length + backup.framesByBlobKey.size;
   let completedStepCount = 0;
@@ -56,6 +58,8 @@ export async function mergeBackup(
     const blobKey = getBlobKey(entry);
     // Queued first, so that sync never pushes the record ahead of its blob.
     if (blobKey && isLive && action !== 'keep') blobUploads.add(blobKey);
+    if (action === 'copy' && keepConflictCopy(store, store.getEntry(entry.record.id), entry.record))
+      summary.conflictCopyCount++;
     applyMergeAction(database, entry, action);
     if (isLive && !UNCOUNTED_TYPES.includes(entry.type))
       summary[action === 'keep' ? 'keptCount' : 'restoredCount']++;

@@ -13,7 +13,7 @@ interface RestoreSummaryStepProps {
 }
 
 export function RestoreSummaryStep({ summary, note, action }: RestoreSummaryStepProps): ReactNode {
-  const { restoredCount, keptCount, unreadableCount } = summary;
+  const { restoredCount, keptCount, conflictCopyCount, unreadableCount } = summary;
   const sentences = [
     restoredCount > 0 && `${formatCount(restoredCount, 'item')} restored.`,
     keptCount > 0 && `${formatCount(keptCount, 'item was', 'items were')} already up to date.`,
@@ -29,6 +29,13 @@ export function RestoreSummaryStep({ summary, note, action }: RestoreSummaryStep
           title={restoredCount > 0 ? 'Backup restored' : 'Nothing new to restore'}
           message={sentences.filter(Boolean).join(' ')}
         />
+        {conflictCopyCount > 0 && (
+          <Banner
+            tone="info"
+            title={`${formatCount(conflictCopyCount, 'conflict copy', 'conflict copies')} kept`}
+            message="The backup had newer versions than this phone. Look for “Conflict copy” in Notes, Passwords and Vault to see what was here."
+          />
+        )}
         {unreadableCount > 0 && (
           <Banner
             tone="warning"

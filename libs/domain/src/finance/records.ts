@@ -72,6 +72,8 @@ const transactionFieldsSchema = z.looseObject({
   occurrence: z.looseObject({ billId: recordIdSchema, date: localDateSchema }).optional(),
   /** Identifies the statement row that the transaction was imported from. */
   importKey: z.string().optional(),
+  /** `csv`, `ofx` or `qif`. Absent on a row that an earlier app version imported. */
+  importFormat: z.string().optional(),
 });
 
 export const transactionSchema = transactionFieldsSchema.superRefine((fields, context) => {

@@ -3,6 +3,8 @@ export type { ImportedTask } from './daykeep/parseRecordExports';
 export * from './importTypes';
 export type { ImportedNote } from './notes/parseMarkdownNote';
 export * from './readImportSource';
+export { parseImportKey } from './statements/createImportKeyFactory';
+export * from './statements/findRepeatedRows';
 export * from './statements/mappingEdits';
 export * from './statements/parseStatement';
 export * from './statements/statementTypes';

@@ -31,3 +31,8 @@ export function createImportKeyFactory(): (identity: RowIdentity) => string {
     return `${key}/${count}`;
   };
 }
+
+export function parseImportKey(importKey: string): Pick<RowIdentity, 'date' | 'signedCents'> {
+  const [date = '', centsText] = importKey.split('/');
+  return { date, signedCents: Number(centsText) };
+}

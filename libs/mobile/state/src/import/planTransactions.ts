@@ -1,33 +1,46 @@
 import type { RecordRepository } from '@daykeep/core/records';
+import { groupBy } from '@daykeep/domain/collections';
 import type {
+  ComparedRow,
   ImportedTransaction,
   ParsedItems,
   ParsedStatement,
   Steps,
 } from '@daykeep/domain/import';
 import type { AppState } from '../app';
-import { selectTable } from '../records';
+import { findImportedItems } from './findImportedItems';
 import { getReusableId } from './getReusableId';
 import { findParentId, type ImportJournal } from './ImportJournal';
 import { planAdditions, type ImportPlan } from './ImportPlan';
 
-/** A row that the user turned into a transfer may now be on either side of it. */
-function* listImportedKeys(state: AppState): Steps<Set<string>> {
-  const keys = new Set<string>();
-  for (const partition of Object.values(selectTable(state, 'transaction'))) {
-    for (const { importKey, accountId, destinationAccountId } of partition) {
-      if (importKey) keys.add(accountId + importKey);
-      if (importKey && destinationAccountId) keys.add(destinationAccountId + importKey);
-      yield;
-    }
+interface StatementOrigin {
+  /** Receives the items that name no account. */
+  chosenAccountId: string;
+  importFormat?: string;
+}
+
+/** An item with an id is recognized by that instead. */
+function* findDuplicates(
+  state: AppState,
+  items: ImportedTransaction[],
+  { chosenAccountId, importFormat }: StatementOrigin,
+): Steps<Set<ComparedRow>> {
+  const duplicates = new Set<ComparedRow>();
+  const itemsWithoutId = items.filter(({ id }) => !id);
+  for (const [name, accountItems] of groupBy(itemsWithoutId, (item) => item.accountName)) {
+    yield;
+    const accountId = name ? findParentId(state, 'account', name) : chosenAccountId;
+    if (!accountId) continue;
+    const importedItems = yield* findImportedItems(state, accountId, accountItems, importFormat);
+    importedItems.forEach((item) => duplicates.add(item));
   }
-  return keys;
+  return duplicates;
 }
 
 function saveTransaction(
   journal: ImportJournal,
   item: ImportedTransaction,
-  chosenAccountId: string,
+  { chosenAccountId, importFormat }: StatementOrigin,
 ): void {
   const { accountName, destinationAccountName, splits } = item;
   const resolveCategoryId = (name: string): string | null =>
@@ -47,6 +60,7 @@ function saveTransaction(
     date: item.date,
     note: item.note || null,
     importKey: item.importKey,
+    ...(importFormat && { importFormat }),
     ...(destinationAccountId && { destinationAccountId }),
     ...(item.isAdjustment && { isAdjustment: true }),
     ...(splits && {
@@ -59,15 +73,13 @@ function saveTransaction(
   journal.create('transaction', input, getReusableId(journal.records, 'transaction', item.id));
 }
 
-/** `chosenAccountId` receives the items that name no account. */
 export function* planTransactions(
   records: RecordRepository,
   state: AppState,
   parsed: ParsedItems<ImportedTransaction>,
-  chosenAccountId = '',
+  origin: StatementOrigin = { chosenAccountId: '' },
 ): Steps<ImportPlan> {
-  const importedKeys = yield* listImportedKeys(state);
-  const accountIdsByName = new Map<string, string | undefined>([['', chosenAccountId]]);
+  const duplicates = yield* findDuplicates(state, parsed.items, origin);
   return yield* planAdditions(parsed, {
     summarize: ({ note, categoryName, accountName, date, signedCents }) => ({
       title: note || categoryName || 'No description',
@@ -75,14 +87,9 @@ export function* planTransactions(
       date,
       signedCents,
     }),
-    isDuplicate({ id, accountName, importKey }) {
-      if (id) return records.get('transaction', id) !== undefined;
-      if (!accountIdsByName.has(accountName)) {
-        accountIdsByName.set(accountName, findParentId(state, 'account', accountName));
-      }
-      return importedKeys.has(`${accountIdsByName.get(accountName)}${importKey}`);
-    },
-    write: (journal, item) => saveTransaction(journal, item, chosenAccountId),
+    isDuplicate: (item) =>
+      item.id ? records.get('transaction', item.id) !== undefined : duplicates.has(item),
+    write: (journal, item) => saveTransaction(journal, item, origin),
   });
 }
 
@@ -93,7 +100,9 @@ export function* planStatement(
   statement: ParsedStatement,
   accountId: string | null,
 ): Steps<ImportPlan> {
-  const plan = yield* planTransactions(records, state, statement, accountId ?? '');
+  const [importFormat] = statement.mapping.layout.split(':');
+  const origin = { chosenAccountId: accountId ?? '', importFormat };
+  const plan = yield* planTransactions(records, state, statement, origin);
   // JSON has no undefined, which stands for an unused column or an open choice.
   const importMapping = JSON.parse(JSON.stringify(statement.mapping));
   return {

@@ -62,6 +62,45 @@ describe('SearchIndex', () => {
     expect(searchKeys(index, 'tram')).toEqual(['3', '1']);
   });
 
+  test('finds what a scan finds in long texts, after removals too', () => {
+    const unit = fc.constantFrom(...'aabbcde  \n\t');
+    const items = fc.array(
+      fc.record({ body: fc.string({ unit, minLength: 200 }), isRemoved: fc.boolean() }),
+    );
+    fc.assert(
+      fc.property(items, fc.string({ unit, minLength: 1 }), (sources, query) => {
+        const terms = splitSearchTerms(query);
+        fc.pre(terms.length > 0);
+        const allItems = sources.map((source, index) => ({
+          ...source,
+          key: `${index}`,
+          title: 'x',
+        }));
+        const index = createIndex(allItems);
+        allItems.filter(({ isRemoved }) => isRemoved).forEach((item) => index.remove(item));
+        const expectedKeys = allItems
+          .filter(({ body, isRemoved }) => !isRemoved && terms.every((term) => body.includes(term)))
+          .map(({ key }) => key);
+        expect(searchKeys(index, query).sort()).toEqual(expectedKeys.sort());
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test('finds a long text by its new words only, after an edit', () => {
+    const filler = 'word '.repeat(50);
+    const item = { key: '1', title: 'Trip', body: `${filler}lisbon` };
+    const index = createIndex([item]);
+    index.remove(item);
+    index.add({ ...item, body: `${filler}porto` });
+    expect([searchKeys(index, 'lisbon'), searchKeys(index, 'porto')]).toEqual([[], ['1']]);
+  });
+
+  test('finds a word in a text that is too long to index', () => {
+    const body = `${'word '.repeat(5000)}lisbon`;
+    expect(searchKeys(createIndex([{ key: '1', title: 'Trip', body }]), 'lisb')).toEqual(['1']);
+  });
+
   test.each([20, 250])(
     'the filters hide no substring of a text of at least %i characters',
     (minLength) => {

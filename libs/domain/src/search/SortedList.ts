@@ -23,12 +23,13 @@ export class SortedList<Item> {
     this.cachedItems = null;
   }
 
-  /** The list must hold an item with `sortKey`. */
-  remove(sortKey: string): void {
+  /** Returns the item with `sortKey`, which the list must hold. */
+  remove(sortKey: string): Item {
     const { chunk, chunkIndex, itemIndex } = this.findPosition(sortKey);
-    chunk.splice(itemIndex, 1);
+    const [item] = chunk.splice(itemIndex, 1);
     if (chunk.length === 0 && this.chunks.length > 1) this.chunks.splice(chunkIndex, 1);
     this.cachedItems = null;
+    return item as Item;
   }
 
   private findPosition(sortKey: string): { chunk: Item[]; chunkIndex: number; itemIndex: number } {

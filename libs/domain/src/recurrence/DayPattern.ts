@@ -40,9 +40,15 @@ function convertEmptyToNull<Item>(items: Item[]): Item[] | null {
 export class DayPattern {
   private readonly filter: DayFilter;
   private readonly offsetsByPeriodKey = new Map<number, number[]>();
+  /** Set when the filter selects nothing but this day, counted from the month's start. */
+  private readonly onlyMonthDay: number | null;
 
   constructor(filter: DayFilter) {
     this.filter = filter;
+    const { monthDays, weekdays, setPositions } = filter;
+    const [monthDay = 0] = monthDays;
+    const hasOnePart = monthDays.length === 1 && weekdays.length + setPositions.length === 0;
+    this.onlyMonthDay = hasOnePart && monthDay > 0 ? monthDay : null;
   }
 
   /** Returns ascending offsets in days from the 1st of the month. */
@@ -51,6 +57,8 @@ export class DayPattern {
     if (months.length > 0 && !months.includes((monthIndex % 12) + 1)) return [];
     const { firstDay, dayCount } = getMonthSpan(monthIndex);
     if (period === 'month') {
+      // Most monthly and yearly rules need no rrule, which builds a year's tables for each call.
+      if (this.onlyMonthDay) return this.onlyMonthDay <= dayCount ? [this.onlyMonthDay - 1] : [];
       // Months of equal length that begin on the same weekday match on the same days.
       return this.expandPeriod(dayCount * 7 + getEpochDayWeekday(firstDay), firstDay);
     }

@@ -106,9 +106,8 @@ function* readCsv(text: string): Steps<ImportSource | null> {
   const exportTable = yield* readExportCsv(rows);
   if (exportTable) return yield* parseExport(exportTable);
   yield;
-  const headerIndex = findPasswordHeaderIndex(rows);
-  if (headerIndex >= 0)
-    return { kind: 'passwords', ...(yield* parsePasswordCsv(rows, headerIndex)) };
+  if (findPasswordHeaderIndex(rows) >= 0)
+    return { kind: 'passwords', ...(yield* parsePasswordCsv(text)) };
   yield;
   const table = yield* readCsvStatement(rows);
   return table && { kind: 'statement', table };

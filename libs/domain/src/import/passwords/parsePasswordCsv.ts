@@ -2,12 +2,14 @@ import type { PasswordFields } from '../../passwords';
 import { collectItems } from '../collectItems';
 import { ImportError, type ParsedItems, type Steps } from '../importTypes';
 import { findHeaderIndex, normalizeHeader, type CsvRow } from '../text/parseCsv';
+import { parseSpacedCsv } from '../text/parseSpacedCsv';
 import {
   createPasswordFields,
   DELETED_ENTRY_REASON,
   getPasswordTitle,
   type PasswordSource,
 } from './createPasswordFields';
+import { AMBIGUOUS_SPACE_REASON, resolveLeadingSpaces } from './resolveLeadingSpaces';
 
 const FIELD_HEADERS = {
   title: /^(title|name|account|itemname)$/,
@@ -37,11 +39,12 @@ export function findPasswordHeaderIndex(rows: readonly CsvRow[]): number {
 }
 
 /** Cells are not trimmed or unescaped, so secrets arrive exactly as written. */
-export function parsePasswordCsv(
-  rows: CsvRow[],
-  headerIndex: number,
-): Steps<ParsedItems<PasswordFields>> {
-  const labels = rows[headerIndex]?.cells.map((label) => label.trim()) ?? [];
+export function* parsePasswordCsv(text: string): Steps<ParsedItems<PasswordFields>> {
+  const fileRows = yield* parseSpacedCsv(text);
+  const headerIndex = findPasswordHeaderIndex(fileRows);
+  const header = fileRows[headerIndex];
+  if (!header) throw new Error('text has no header with a password column');
+  const labels = header.cells.map((label) => label.trim());
   const names = labels.map((label) => removeSpaces(normalizeHeader(label)));
   const findColumn = (pattern: RegExp): number => names.findIndex((name) => pattern.test(name));
   const indexesByField = new Map(
@@ -77,8 +80,16 @@ export function parsePasswordCsv(
   }
 
   const headerText = labels.join();
-  return collectItems(
-    rows.slice(headerIndex + 1).filter(({ cells }) => cells.join() !== headerText),
+  const rows = resolveLeadingSpaces(
+    header,
+    fileRows.slice(headerIndex + 1).filter(({ cells }) => cells.join() !== headerText),
+    {
+      passwordIndex: findColumn(FIELD_HEADERS.password),
+      noteIndex: findColumn(FIELD_HEADERS.note),
+    },
+  );
+  return yield* collectItems(
+    rows,
     (row) => `Row ${row.rowNumber}: ${getPasswordTitle(readSource(row))}`,
     (row) => {
       if (TRASH_GROUP.test(row.cells[groupIndex] ?? ''))
@@ -87,6 +98,7 @@ export function parsePasswordCsv(
         throw new ImportError('It has more values than the file has columns.');
       }
       if (row.cells.length === 1) throw new ImportError('It has only one value.');
+      if (row.isPasswordAmbiguous) throw new ImportError(AMBIGUOUS_SPACE_REASON);
       return createPasswordFields(readSource(row));
     },
   );

@@ -56,6 +56,11 @@ function detectDialect(sample: string): Dialect {
   };
 }
 
+/** Returns the delimiter without the space that may follow it. */
+export function detectDelimiter(text: string): string {
+  return detectDialect(text.slice(0, SAMPLE_LENGTH)).delimiter.charAt(0);
+}
+
 interface WindowRow {
   cells: string[];
   endOffset: number;

@@ -8,6 +8,7 @@ import {
 import { groupBy } from '@daykeep/domain/collections';
 import type { PasswordEntry } from '@daykeep/domain/passwords';
 import { compareText, matchesSearchTerms, splitSearchTerms } from '@daykeep/domain/text';
+import { memoizeByIdentity } from '../records';
 import { decryptPasswordEntry, type DecryptedEntry } from './decryptedEntries';
 
 export interface PasswordList {
@@ -18,7 +19,32 @@ export interface PasswordList {
   reusedGroups: DecryptedEntry[][];
 }
 
+// Keyed weakly by the vault key, so the plaintext is released together with the key.
+const getListCache = memoizeByIdentity<SecretKey, WeakMap<readonly PasswordEntry[], PasswordList>>(
+  () => new WeakMap(),
+);
+
+/** Returns null until `loadPasswordList` has finished for the same `vaultKey` and `records`. */
+export function getLoadedPasswordList(
+  vaultKey: SecretKey,
+  records: readonly PasswordEntry[],
+): PasswordList | null {
+  return getListCache(vaultKey).get(records) ?? null;
+}
+
 export async function loadPasswordList(
+  crypto: CryptoService,
+  vaultKey: SecretKey,
+  records: readonly PasswordEntry[],
+): Promise<PasswordList> {
+  const list =
+    getLoadedPasswordList(vaultKey, records) ??
+    (await createPasswordList(crypto, vaultKey, records));
+  getListCache(vaultKey).set(records, list);
+  return list;
+}
+
+async function createPasswordList(
   crypto: CryptoService,
   vaultKey: SecretKey,
   records: readonly PasswordEntry[],

@@ -1,5 +1,5 @@
 import { useAppSelector, useRecord } from '@daykeep/state/app';
-import { selectAccountBalanceCents, useTransactionSearch } from '@daykeep/state/finance';
+import { selectAccountBalanceCents, useAccountTransactions } from '@daykeep/state/finance';
 import { Button, EmptyState, IconButton, Inline, Screen } from '@daykeep/ui';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -12,7 +12,7 @@ import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { AddTransactionButton } from '../parts/AddTransactionButton';
 import { BalanceCard } from '../parts/BalanceCard';
-import { SearchResultsBody } from '../transactions/SearchResultsBody';
+import { TransactionsByDayBody } from '../transactions/TransactionsByDayBody';
 import { AccountMenu } from './AccountMenu';
 
 export function AccountDetailScreen({ route }: ScreenProps<'AccountDetail'>): ReactNode {
@@ -22,7 +22,7 @@ export function AccountDetailScreen({ route }: ScreenProps<'AccountDetail'>): Re
   const account = useRecord('account', accountId);
   const balanceCents = useAppSelector((state) => selectAccountBalanceCents(state, accountId));
   const filter = useMemo(() => ({ accountIds: [accountId] }), [accountId]);
-  const result = useTransactionSearch(filter);
+  const { transactions, loadNextPage } = useAccountTransactions(accountId);
   const [isMenuVisible, setMenuVisible] = useState(false);
   if (!account || balanceCents === undefined) return <MissingRecordScreen />;
 
@@ -48,9 +48,10 @@ export function AccountDetailScreen({ route }: ScreenProps<'AccountDetail'>): Re
       }}
       footer={!account.archived && <AddTransactionButton accountId={accountId} />}
     >
-      <SearchResultsBody
+      <TransactionsByDayBody
+        transactions={transactions}
         filter={filter}
-        result={result}
+        onEndReached={loadNextPage}
         header={
           <BalanceCard label="Balance" balanceCents={balanceCents}>
             <Inline>

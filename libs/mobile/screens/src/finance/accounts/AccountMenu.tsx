@@ -1,6 +1,6 @@
 import type { Account } from '@daykeep/domain/finance';
 import { formatCount } from '@daykeep/domain/text';
-import { useAppSelector, useRecordRepository } from '@daykeep/state/app';
+import { useRecordRepository, useRuntime } from '@daykeep/state/app';
 import { selectCountsByAccountId } from '@daykeep/state/finance';
 import { ActionSheet, useConfirm } from '@daykeep/ui';
 import Archive from 'lucide-react-native/icons/archive';
@@ -20,11 +20,11 @@ interface AccountMenuProps {
 export function AccountMenu({ account, ...sheetProps }: AccountMenuProps): ReactNode {
   const { id, name, archived } = account;
   const navigation = useAppNavigation();
+  const { store } = useRuntime();
   const records = useRecordRepository();
   const confirm = useConfirm();
   const writeWithUndo = useUndoableWrite();
   const deleteWithUndo = useDeleteWithUndo();
-  const transactionCount = useAppSelector((state) => selectCountsByAccountId(state).get(id) ?? 0);
 
   function toggleArchived(): void {
     writeWithUndo(archived ? 'Account reopened' : 'Account archived', () => {
@@ -34,6 +34,7 @@ export function AccountMenu({ account, ...sheetProps }: AccountMenuProps): React
   }
 
   async function deleteAccount(): Promise<void> {
+    const transactionCount = selectCountsByAccountId(store.getState()).get(id) ?? 0;
     const isConfirmed =
       transactionCount === 0 ||
       (await confirm({

@@ -1,5 +1,5 @@
 import { Field, RowGroup } from '@daykeep/ui';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { DateTimeRow } from '../common/DateTimeRow';
 import { AccountPickerRow } from '../finance/accounts/AccountPickerRow';
@@ -8,7 +8,9 @@ import { RepeatRow } from '../recurrence/RepeatRow';
 import { BillReminderRow } from './BillReminderRow';
 import type { BillForm } from './useBillForm';
 
-export function BillDetailRows({ control }: Pick<BillForm, 'control'>): ReactNode {
+export const BillDetailRows = memo(function BillDetailRows({
+  control,
+}: Pick<BillForm, 'control'>): ReactNode {
   const startDate = useController({ control, name: 'startDate' });
   const account = useController({ control, name: 'accountId' });
   const repeatRule = useController({ control, name: 'repeatRule' }).field;
@@ -41,4 +43,4 @@ export function BillDetailRows({ control }: Pick<BillForm, 'control'>): ReactNod
       </Field>
     </>
   );
-}
+});

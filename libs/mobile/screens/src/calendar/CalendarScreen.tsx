@@ -5,14 +5,14 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DateTimePrompt } from '../common/DateTimePrompt';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 import { useAppNavigation } from '../navigation/hooks';
 import { AgendaRow } from './agenda/AgendaRow';
 import { EmptyAgenda } from './agenda/EmptyAgenda';
-import { getAgendaItemKey, useMonthAgenda } from './agenda/useMonthAgenda';
+import { getAgendaItemKey, useMonthAgenda, type AgendaItem } from './agenda/useMonthAgenda';
 import { MonthGrid } from './month/MonthGrid';
 import { useAdjacentMonthPrefetch } from './month/useAdjacentMonthPrefetch';
 import { useMonthTitle } from './month/useMonthTitle';
@@ -30,6 +30,10 @@ export function CalendarScreen(): ReactNode {
   const title = useMonthTitle(month);
   const agenda = useMonthAgenda(month);
   const sections = useMemo(() => [{ key: 'day', items: agenda.listItems(date) }], [agenda, date]);
+  const renderItem = useCallback(
+    (item: AgendaItem) => <AgendaRow item={item} date={date} />,
+    [date],
+  );
   useAdjacentMonthPrefetch(month);
 
   function moveMonth(monthCount: number): void {
@@ -86,7 +90,7 @@ export function CalendarScreen(): ReactNode {
         header={listHeader}
         sections={sections}
         getKey={getAgendaItemKey}
-        renderItem={(item) => <AgendaRow item={item} date={date} />}
+        renderItem={renderItem}
         empty={<EmptyAgenda />}
       />
       <DateTimePrompt

@@ -1,7 +1,6 @@
 import { getLocalMonth } from '@daykeep/domain/dates';
 import { useToday } from '@daykeep/state/app';
 import { IconButton, Screen, SegmentedControl } from '@daykeep/ui';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../navigation/hooks';
@@ -21,7 +20,6 @@ export function FinanceScreen(): ReactNode {
   const navigation = useAppNavigation();
   const currentMonth = getLocalMonth(useToday());
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('budgets');
-  const [isMenuVisible, setMenuVisible] = useState(false);
   // Null follows the calendar, so the screen moves on when a month ends.
   const [chosenMonth, setChosenMonth] = useState<string | null>(null);
   const month = chosenMonth ?? currentMonth;
@@ -48,7 +46,7 @@ export function FinanceScreen(): ReactNode {
           })
         }
       />
-      <IconButton icon={Ellipsis} label="Finance menu" onPress={() => setMenuVisible(true)} />
+      <FinanceMenu month={month} />
     </>
   );
   return (
@@ -57,7 +55,6 @@ export function FinanceScreen(): ReactNode {
       {view === 'budgets' && <BudgetsView {...monthProps} />}
       {view === 'transactions' && <MonthTransactionsView {...monthProps} />}
       {view === 'accounts' && <AccountsView viewSwitcher={viewSwitcher} />}
-      <FinanceMenu month={month} isVisible={isMenuVisible} onClose={() => setMenuVisible(false)} />
     </Screen>
   );
 }

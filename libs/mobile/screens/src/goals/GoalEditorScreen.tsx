@@ -6,18 +6,15 @@ import {
 } from '@daykeep/domain/goals';
 import { useFormatter, useRecordRepository, useRuntime } from '@daykeep/state/app';
 import { saveGoal } from '@daykeep/state/goals';
-import { ColorPicker, FormBody, RowGroup } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { DateTimeRow } from '../common/DateTimeRow';
+import { useForm } from 'react-hook-form';
 import { EditorScreen } from '../common/EditorScreen';
-import { FormTextField } from '../common/FormTextField';
 import { MissingRecordScreen } from '../common/MissingRecordScreen';
 import { useAttemptWrite } from '../common/useAttemptWrite';
 import { useWriteAndClose } from '../common/useWriteAndClose';
 import type { ScreenProps } from '../navigation/RouteTable';
-import { GoalTrackingFields } from './GoalTrackingFields';
+import { GoalFields } from './GoalFields';
 
 export function GoalEditorScreen({ route }: ScreenProps<'GoalEditor'>): ReactNode {
   const records = useRecordRepository();
@@ -49,8 +46,7 @@ function GoalEditor({ loadedGoal }: { loadedGoal: Goal | undefined }): ReactNode
     resolver: zodResolver(schema),
     defaultValues: createFormValues(loadedGoal, decimalSeparator),
   });
-  const dueDate = useController({ control, name: 'dueDate' }).field;
-  const color = useController({ control, name: 'color' }).field;
+
   const writeAndClose = useWriteAndClose(formState.isDirty);
 
   const submitGoal = handleSubmit((draft) => {
@@ -63,27 +59,7 @@ function GoalEditor({ loadedGoal }: { loadedGoal: Goal | undefined }): ReactNode
       title={loadedGoal ? 'Edit goal' : 'New goal'}
       saveAction={{ label: 'Save goal', onPress: submitGoal }}
     >
-      <FormBody>
-        <FormTextField
-          control={control}
-          name="title"
-          label="Name"
-          placeholder="Read 24 books, save for a trip…"
-          autoFocus={!loadedGoal}
-          returnKeyType="done"
-        />
-        <GoalTrackingFields control={control} />
-        <RowGroup>
-          <DateTimeRow
-            title="Due date"
-            mode="date"
-            value={dueDate.value}
-            onChange={dueDate.onChange}
-            onClear={() => dueDate.onChange(null)}
-          />
-        </RowGroup>
-        <ColorPicker label="Colour" value={color.value} onChange={color.onChange} />
-      </FormBody>
+      <GoalFields control={control} isNew={!loadedGoal} />
     </EditorScreen>
   );
 }

@@ -25,6 +25,11 @@ import { useAppNavigation, useBackAction } from '../navigation/hooks';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { NotificationRow } from './NotificationRow';
 
+const getNotificationId = ({ id }: Notification): string => id;
+const renderNotification = (notification: Notification): ReactNode => (
+  <NotificationRow notification={notification} />
+);
+
 function groupByAge(
   notifications: readonly Notification[],
   today: string,
@@ -88,8 +93,8 @@ export function NotificationsScreen(): ReactNode {
       <SectionListBody
         {...refreshProps}
         sections={sections}
-        getKey={(notification) => notification.id}
-        renderItem={(notification) => <NotificationRow notification={notification} />}
+        getKey={getNotificationId}
+        renderItem={renderNotification}
         header={<PermissionBanner />}
         empty={
           <EmptyState

@@ -12,7 +12,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, type ReactNode } from 'react';
 import { useBackAction } from '../navigation/hooks';
 import { VaultGate } from '../unlock/VaultGate';
-import { getEntryKey, PasswordRow } from './PasswordRow';
+import { getEntryKey, renderPasswordRow } from './PasswordRow';
 
 export function PasswordCheckScreen(): ReactNode {
   return (
@@ -44,7 +44,7 @@ function PasswordCheck({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
       <SectionListBody
         sections={sections}
         getKey={getEntryKey}
-        renderItem={(entry) => <PasswordRow entry={entry} />}
+        renderItem={renderPasswordRow}
         header={
           <Text variant="small" color="textMuted">
             Checked on this phone. Nothing is sent anywhere.

@@ -8,11 +8,11 @@ import { useCopySecret } from './useCopySecret';
 
 export const getEntryKey = (entry: DecryptedEntry): string => entry.record.id;
 
-export const PasswordRow = memo(function PasswordRow({
-  entry,
-}: {
-  entry: DecryptedEntry;
-}): ReactNode {
+export const renderPasswordRow = (entry: DecryptedEntry): ReactNode => (
+  <PasswordRow entry={entry} />
+);
+
+const PasswordRow = memo(function PasswordRow({ entry }: { entry: DecryptedEntry }): ReactNode {
   const navigation = useAppNavigation();
   const copySecret = useCopySecret();
   const { record, content, siteHost } = entry;

@@ -30,7 +30,7 @@ import { useAppNavigation, useBackAction } from '../navigation/hooks';
 import { ReplacedKeyBanner } from '../unlock/ReplacedKeyBanner';
 import { VaultGate } from '../unlock/VaultGate';
 import { PasswordCheckRow } from './PasswordCheckRow';
-import { getEntryKey, PasswordRow } from './PasswordRow';
+import { getEntryKey, renderPasswordRow } from './PasswordRow';
 
 export function PasswordsScreen(): ReactNode {
   return (
@@ -98,7 +98,7 @@ function PasswordListView({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
         {...refreshProps}
         sections={sections}
         getKey={getEntryKey}
-        renderItem={(entry) => <PasswordRow entry={entry} />}
+        renderItem={renderPasswordRow}
         header={
           <>
             {hasEntries && (

@@ -12,11 +12,13 @@ import {
   Text,
 } from '@daykeep/ui';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useAppNavigation, useBackAction } from '../navigation/hooks';
 import { getSourceAppearance, openNotificationSource } from '../notifications/notificationSources';
 import { PermissionBanner } from './PermissionBanner';
 import { useUpcomingReminders } from './useUpcomingReminders';
+
+const renderReminder = (reminder: Reminder): ReactNode => <ReminderRow reminder={reminder} />;
 
 function groupByFireDate(reminders: readonly Reminder[]): [string, Reminder[]][] {
   return [...groupBy(reminders, ({ fireAt }) => toLocalDate(fireAt))];
@@ -27,7 +29,7 @@ export function RemindersScreen(): ReactNode {
   const back = useBackAction();
   const today = useToday();
   const { formatRelativeDate } = useFormatter();
-  const reminders = useUpcomingReminders();
+  const { reminders, loadRemaining } = useUpcomingReminders();
   const sections = useMemo(
     () =>
       groupByFireDate(reminders ?? []).map(([date, items]) => ({
@@ -55,7 +57,8 @@ export function RemindersScreen(): ReactNode {
       <SectionListBody
         sections={sections}
         getKey={formatReminderId}
-        renderItem={(reminder) => <ReminderRow reminder={reminder} />}
+        renderItem={renderReminder}
+        onEndReached={loadRemaining}
         header={<PermissionBanner />}
         empty={reminders ? emptyState : <SkeletonRows />}
         footer={repeatNote}
@@ -64,7 +67,7 @@ export function RemindersScreen(): ReactNode {
   );
 }
 
-function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const formatter = useFormatter();
@@ -82,4 +85,4 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
       onPress={() => openNotificationSource(navigation, reminder)}
     />
   );
-}
+});

@@ -10,7 +10,7 @@ import {
   type ListSection,
 } from '@daykeep/ui';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoMatchesState } from '../common/NoMatchesState';
 import { TransactionRow } from '../finance/transactions/TransactionRow';
@@ -46,6 +46,16 @@ export function SearchScreen(): ReactNode {
     return groups.map(createSection);
   }, [groups, expandedType, query]);
 
+  const renderResult = useCallback(
+    (result: SearchResult) =>
+      result.type === 'transaction' ? (
+        <TransactionRow transaction={result.record} showsDate />
+      ) : (
+        <SearchResultRow result={result} terms={terms} />
+      ),
+    [terms],
+  );
+
   const hasQuery = terms.length > 0;
   return (
     <Screen header={{ title: 'Search', variant: 'compact', back }}>
@@ -57,13 +67,7 @@ export function SearchScreen(): ReactNode {
         key={expandedType}
         sections={sections}
         getKey={getResultKey}
-        renderItem={(result) =>
-          result.type === 'transaction' ? (
-            <TransactionRow transaction={result.record} showsDate />
-          ) : (
-            <SearchResultRow result={result} terms={terms} />
-          )
-        }
+        renderItem={renderResult}
         footer={hasQuery && !isComplete && <SkeletonRows />}
         empty={
           hasQuery ? isComplete && <NoMatchesState pluralNoun="items" /> : <SearchIntroduction />

@@ -3,7 +3,7 @@ import { useRuntime } from '@daykeep/state/app';
 import { selectOccurrenceTarget } from '@daykeep/state/calendar';
 import { SwipeRow } from '@daykeep/ui';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { BillRow } from '../../bills/BillRow';
 import { TaskRow } from '../../tasks/TaskRow';
 import { useDeleteEvent } from '../useDeleteEvent';
@@ -21,7 +21,7 @@ export function AgendaRow({ item, date }: { item: AgendaItem; date: string }): R
   }
 }
 
-function DeletableEventRow({
+const DeletableEventRow = memo(function DeletableEventRow({
   occurrence,
   date,
 }: {
@@ -39,4 +39,4 @@ function DeletableEventRow({
       <EventRow occurrence={occurrence} date={date} />
     </SwipeRow>
   );
-}
+});

@@ -4,17 +4,13 @@ import {
   type EventFormValues,
   type EventTarget,
 } from '@daykeep/domain/calendar';
-import { ColorPicker, FormBody } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { EditorScreen } from '../../common/EditorScreen';
-import { FormTextField } from '../../common/FormTextField';
 import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useDeleteEvent } from '../useDeleteEvent';
-import { EventRepeatFields } from './EventRepeatFields';
-import { EventTimeFields } from './EventTimeFields';
+import { EventFields } from './EventFields';
 import { useSaveEvent } from './useSaveEvent';
 
 export interface EventFormProps {
@@ -28,15 +24,15 @@ export function EventForm({ target, timeZone, initialValues }: EventFormProps): 
   const [schema] = useState(() =>
     createEventFormSchema(Boolean(target && getEditedSeries(target))),
   );
-  const { control, handleSubmit, trigger, formState } = useForm({
+  const form = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(schema),
   });
-  const writeAndClose = useWriteAndClose(formState.isDirty);
+  const writeAndClose = useWriteAndClose(form.formState.isDirty);
   const saveEvent = useSaveEvent(target, timeZone);
   const deleteEvent = useDeleteEvent();
 
-  const submitForm = handleSubmit((values) => writeAndClose(() => saveEvent(values)));
+  const submitForm = form.handleSubmit((values) => writeAndClose(() => saveEvent(values)));
   const deleteAction = target && {
     label: 'Delete event',
     onPress: () => writeAndClose(() => deleteEvent(target)),
@@ -47,50 +43,7 @@ export function EventForm({ target, timeZone, initialValues }: EventFormProps): 
       saveAction={{ label: 'Save event', onPress: submitForm }}
       deleteAction={deleteAction}
     >
-      <FormBody>
-        <FormTextField
-          control={control}
-          name="title"
-          label="Title"
-          autoFocus={!target}
-          returnKeyType="done"
-        />
-        <Controller
-          control={control}
-          name="times"
-          render={({ field, fieldState }) => (
-            <EventTimeFields
-              value={field.value}
-              timeZone={timeZone}
-              error={fieldState.error?.message}
-              onChange={(times) => {
-                field.onChange(times);
-                void trigger(['times', 'repeatRule']);
-              }}
-            />
-          )}
-        />
-        <EventRepeatFields
-          control={control}
-          target={target}
-          onRuleChange={() => trigger('repeatRule')}
-        />
-        <FormTextField
-          control={control}
-          name="location"
-          label="Location"
-          icon={MapPin}
-          returnKeyType="done"
-        />
-        <Controller
-          control={control}
-          name="color"
-          render={({ field }) => (
-            <ColorPicker label="Colour" value={field.value} onChange={field.onChange} />
-          )}
-        />
-        <FormTextField control={control} name="notes" label="Notes" multiline />
-      </FormBody>
+      <EventFields form={form} target={target} timeZone={timeZone} />
     </EditorScreen>
   );
 }

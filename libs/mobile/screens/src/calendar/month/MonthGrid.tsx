@@ -56,6 +56,7 @@ export function MonthGrid({
                 isInMonth={date.startsWith(month)}
                 isToday={date === today}
                 isSelected={date === selectedDate}
+                formatDate={formatDate}
                 onSelect={onSelectDate}
               />
             ))}

@@ -10,7 +10,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ImportLink } from '../../common/ImportLink';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -74,7 +74,7 @@ export function AccountsView({ viewSwitcher }: { viewSwitcher: ReactNode }): Rea
   );
 }
 
-function AccountRow({ account, balanceCents }: AccountBalance): ReactNode {
+const AccountRow = memo(function AccountRow({ account, balanceCents }: AccountBalance): ReactNode {
   const navigation = useAppNavigation();
   const isNegative = balanceCents < 0;
   const openTile = (
@@ -88,4 +88,4 @@ function AccountRow({ account, balanceCents }: AccountBalance): ReactNode {
       onPress={() => navigation.navigate('AccountDetail', { accountId: account.id })}
     />
   );
-}
+});

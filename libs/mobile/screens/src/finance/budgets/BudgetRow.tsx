@@ -3,15 +3,20 @@ import { useFormatter } from '@daykeep/state/app';
 import { Inline, ListRow, ProgressBar, Stack, Text } from '@daykeep/ui';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { CategoryIcon } from '../parts/CategoryIcon';
 
-export const BudgetRow = memo(function BudgetRow({
-  budget,
-  onPress,
-}: {
+interface BudgetRowProps {
   budget: CategoryBudget;
   onPress?: (category: Category) => void;
-}): ReactNode {
+}
+
+/** Any edit in the month rebuilds all of its budgets, so they are compared by value. */
+function arePropsEqual(previous: BudgetRowProps, next: BudgetRowProps): boolean {
+  return previous.onPress === next.onPress && shallowEqual(previous.budget, next.budget);
+}
+
+export const BudgetRow = memo(function BudgetRow({ budget, onPress }: BudgetRowProps): ReactNode {
   const { category, limitCents, spentCents, remainingCents } = budget;
   const { formatMoney } = useFormatter();
   const isExceeded = remainingCents < 0;
@@ -45,6 +50,6 @@ export const BudgetRow = memo(function BudgetRow({
       onPress={onPress && (() => onPress(category))}
     />
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({ content: { paddingVertical: 2 }, name: { flexShrink: 1 } });

@@ -4,7 +4,7 @@ import { selectCategoryIndex, selectMonthSummary } from '@daykeep/state/finance'
 import { Button, EmptyState, ListRow, Screen, SectionListBody, Text } from '@daykeep/ui';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
 import { CategoryIcon } from '../parts/CategoryIcon';
@@ -18,16 +18,8 @@ export function BudgetsScreen({ route }: ScreenProps<'Budgets'>): ReactNode {
   const summary = useAppSelector((state) => selectMonthSummary(state, month));
 
   function renderCategory(category: Category): ReactNode {
-    const budget = findBudget(summary, category.id);
-    return (
-      <ListRow
-        title={category.name}
-        leading={<CategoryIcon category={category} />}
-        value={budget ? formatMoney(budget.limitCents) : 'Set'}
-        hasChevron
-        onPress={() => navigation.navigate('BudgetEditor', { month, categoryId: category.id })}
-      />
-    );
+    const limitCents = findBudget(summary, category.id)?.limitCents;
+    return <LimitRow category={category} month={month} limitCents={limitCents} />;
   }
 
   return (
@@ -73,3 +65,23 @@ export function BudgetsScreen({ route }: ScreenProps<'Budgets'>): ReactNode {
     </Screen>
   );
 }
+
+interface LimitRowProps {
+  category: Category;
+  month: string;
+  limitCents: number | undefined;
+}
+
+const LimitRow = memo(function LimitRow({ category, month, limitCents }: LimitRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatter();
+  return (
+    <ListRow
+      title={category.name}
+      leading={<CategoryIcon category={category} />}
+      value={limitCents === undefined ? 'Set' : formatMoney(limitCents)}
+      hasChevron
+      onPress={() => navigation.navigate('BudgetEditor', { month, categoryId: category.id })}
+    />
+  );
+});

@@ -3,7 +3,7 @@ import type { Category } from '@daykeep/domain/finance';
 import { useAppSelector, useFormatter } from '@daykeep/state/app';
 import { selectMonthSummary } from '@daykeep/state/finance';
 import { ListRow, RowGroup, Section } from '@daykeep/ui';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { CategoryIcon } from '../parts/CategoryIcon';
 import { MoneyText } from '../parts/MoneyText';
 import { BudgetRow } from './BudgetRow';
@@ -21,7 +21,7 @@ function useSpentCents({ category, month }: CategoryMonthProps): number {
 }
 
 /** Compares a limit that is being typed with the category's recent spending. */
-export function CategorySpending({
+export const CategorySpending = memo(function CategorySpending({
   category,
   month,
   limitCents,
@@ -53,7 +53,7 @@ export function CategorySpending({
       </Section>
     </>
   );
-}
+});
 
 function MonthRow(props: CategoryMonthProps): ReactNode {
   const { formatDate } = useFormatter();

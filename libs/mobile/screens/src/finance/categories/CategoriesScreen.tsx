@@ -1,10 +1,11 @@
+import { type Category } from '@daykeep/domain/finance';
 import { formatCount } from '@daykeep/domain/text';
 import { useAppSelector } from '@daykeep/state/app';
 import { selectCategoryIndex, selectCountsByCategoryId } from '@daykeep/state/finance';
 import { Button, EmptyState, ListRow, Screen, SectionListBody } from '@daykeep/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import { CategoryIcon } from '../parts/CategoryIcon';
 
@@ -28,13 +29,7 @@ export function CategoriesScreen(): ReactNode {
         sections={[{ key: 'categories', items: categories }]}
         getKey={({ id }) => id}
         renderItem={(category) => (
-          <ListRow
-            title={category.name}
-            subtitle={formatCount(countsById.get(category.id) ?? 0, 'transaction')}
-            leading={<CategoryIcon category={category} />}
-            hasChevron
-            onPress={() => navigation.navigate('CategoryEditor', { categoryId: category.id })}
-          />
+          <CategoryRow category={category} transactionCount={countsById.get(category.id) ?? 0} />
         )}
         empty={
           <EmptyState
@@ -47,3 +42,24 @@ export function CategoriesScreen(): ReactNode {
     </Screen>
   );
 }
+
+interface CategoryRowProps {
+  category: Category;
+  transactionCount: number;
+}
+
+const CategoryRow = memo(function CategoryRow({
+  category,
+  transactionCount,
+}: CategoryRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={category.name}
+      subtitle={formatCount(transactionCount, 'transaction')}
+      leading={<CategoryIcon category={category} />}
+      hasChevron
+      onPress={() => navigation.navigate('CategoryEditor', { categoryId: category.id })}
+    />
+  );
+});

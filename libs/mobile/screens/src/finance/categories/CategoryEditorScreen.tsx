@@ -6,10 +6,10 @@ import {
 } from '@daykeep/domain/finance';
 import { useAppSelector, useRecordRepository, useRuntime } from '@daykeep/state/app';
 import { saveCategoryEdits, selectCategory, selectCategoryIndex } from '@daykeep/state/finance';
-import { ColorPicker, FormBody, IconPicker } from '@daykeep/ui';
+import { FormBody } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { EditorScreen } from '../../common/EditorScreen';
 import { FormTextField } from '../../common/FormTextField';
@@ -17,6 +17,7 @@ import { MissingRecordScreen } from '../../common/MissingRecordScreen';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useWriteAndClose } from '../../common/useWriteAndClose';
 import type { ScreenProps } from '../../navigation/RouteTable';
+import { CategoryStyleFields } from './CategoryStyleFields';
 import { MergeCategoryRow } from './MergeCategoryRow';
 import { useDeleteCategory } from './useDeleteCategory';
 
@@ -47,8 +48,7 @@ function CategoryEditor({ category }: { category: Category | undefined }): React
     ),
     defaultValues: { name: category?.name ?? '', icon, color },
   });
-  const iconField = useController({ control, name: 'icon' }).field;
-  const colorField = useController({ control, name: 'color' }).field;
+
   const writeAndClose = useWriteAndClose(formState.isDirty);
 
   const saveCategory = handleSubmit((fields) =>
@@ -80,13 +80,7 @@ function CategoryEditor({ category }: { category: Category | undefined }): React
           returnKeyType="done"
         />
         {category && <MergeCategoryRow category={category} writeAndClose={writeAndClose} />}
-        <ColorPicker label="Colour" value={colorField.value} onChange={colorField.onChange} />
-        <IconPicker
-          label="Icon"
-          value={iconField.value}
-          color={colorField.value}
-          onChange={iconField.onChange}
-        />
+        <CategoryStyleFields control={control} />
       </FormBody>
     </EditorScreen>
   );

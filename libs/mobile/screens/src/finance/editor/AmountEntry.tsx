@@ -11,7 +11,7 @@ import {
   Text,
   typography,
 } from '@daykeep/ui';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { changeFormValues, type TransactionForm } from './useTransactionForm';
@@ -80,7 +80,11 @@ export function AmountDisplay({ form, onActivate, children }: AmountDisplayProps
   );
 }
 
-export function AmountKeypad({ form }: { form: TransactionForm }): ReactNode {
+export const AmountKeypad = memo(function AmountKeypad({
+  form,
+}: {
+  form: TransactionForm;
+}): ReactNode {
   const { decimalSeparator } = useFormatter();
   const { haptics } = usePlatformServices();
 
@@ -103,7 +107,7 @@ export function AmountKeypad({ form }: { form: TransactionForm }): ReactNode {
       }}
     />
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   area: { flexGrow: 1 },

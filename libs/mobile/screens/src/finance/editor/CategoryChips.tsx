@@ -3,7 +3,7 @@ import { selectCategoriesByUse, selectCategory } from '@daykeep/state/finance';
 import { Chip, ChipGroup, getCatalogIcon } from '@daykeep/ui';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { CategorySheets, type VisibleCategorySheet } from '../categories/CategorySheets';
@@ -16,7 +16,11 @@ function useChipCount(): number {
 }
 
 /** The most used categories, one tap each, and the way to all others. */
-export function CategoryChips({ form }: { form: TransactionForm }): ReactNode {
+export const CategoryChips = memo(function CategoryChips({
+  form,
+}: {
+  form: TransactionForm;
+}): ReactNode {
   const [type, categoryId] = useWatch({ control: form.control, name: ['type', 'categoryId'] });
   const [visibleSheet, setVisibleSheet] = useState<VisibleCategorySheet>(null);
   const categories = useAppSelector((state) => selectCategoriesByUse(state, type));
@@ -60,4 +64,4 @@ export function CategoryChips({ form }: { form: TransactionForm }): ReactNode {
       />
     </>
   );
-}
+});

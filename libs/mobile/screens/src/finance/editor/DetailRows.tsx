@@ -1,13 +1,19 @@
 import { Field, RowGroup } from '@daykeep/ui';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { DateTimeRow } from '../../common/DateTimeRow';
 import { AccountPickerRow } from '../accounts/AccountPickerRow';
 import { NoteRow } from './NoteRow';
 import { changeFormValues, type TransactionForm } from './useTransactionForm';
 
-export function DetailRows({ form, isNew }: { form: TransactionForm; isNew: boolean }): ReactNode {
+export const DetailRows = memo(function DetailRows({
+  form,
+  isNew,
+}: {
+  form: TransactionForm;
+  isNew: boolean;
+}): ReactNode {
   const { control } = form;
   const [type, accountId, destinationAccountId, date] = useWatch({
     control,
@@ -42,4 +48,4 @@ export function DetailRows({ form, isNew }: { form: TransactionForm; isNew: bool
       </RowGroup>
     </Field>
   );
-}
+});

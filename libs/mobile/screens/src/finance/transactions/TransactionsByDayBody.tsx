@@ -10,7 +10,7 @@ import { useAppSelector, useFormatter, useToday } from '@daykeep/state/app';
 import { selectCategoryIndex } from '@daykeep/state/finance';
 import { SectionListBody, SwipeRow } from '@daykeep/ui';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { useDeleteWithUndo } from '../../common/useUndoableWrite';
 import { TransactionRow } from './TransactionRow';
@@ -55,13 +55,18 @@ export function TransactionsByDayBody({
     });
   }, [transactions, categoryIds, index, today, formatDate, formatMoney]);
 
+  const renderItem = useCallback(
+    (transaction: Transaction) => <DeletableRow transaction={transaction} accountId={accountId} />,
+    [accountId],
+  );
+
   return (
     <SectionListBody
       {...slots}
       {...refreshProps}
       sections={sections}
       getKey={getTransactionId}
-      renderItem={(transaction) => <DeletableRow transaction={transaction} accountId={accountId} />}
+      renderItem={renderItem}
     />
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '@daykeep/ui';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ImportLink } from '../../common/ImportLink';
 import { NoMatchesState } from '../../common/NoMatchesState';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
@@ -53,6 +53,8 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode {
     [groups, loadMore],
   );
 
+  const renderNote = useCallback((note: Note) => <NoteRow note={note} terms={terms} />, [terms]);
+
   function openNewNote(): void {
     navigation.navigate('NoteEditor', { tags: tag === null ? [] : [tag] });
   }
@@ -89,7 +91,7 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode {
         sections={sections}
         onEndReached={loadMore}
         getKey={getNoteKey}
-        renderItem={(note) => <NoteRow note={note} terms={terms} />}
+        renderItem={renderNote}
         header={
           hasNotes && (
             <>

@@ -2,7 +2,7 @@ import { getTagKey, hasTag, type TagCount } from '@daykeep/domain/notes';
 import { formatCount } from '@daykeep/domain/text';
 import { Chip, OptionSheet } from '@daykeep/ui';
 import Tags from 'lucide-react-native/icons/tags';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ChipScroller } from '../../common/ChipScroller';
 
 const MAX_CHIP_COUNT = 10;
@@ -14,7 +14,11 @@ interface TagFilterProps {
   onSelect: (tag: string | null) => void;
 }
 
-export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): ReactNode {
+export const TagFilter = memo(function TagFilter({
+  tags,
+  selectedTag,
+  onSelect,
+}: TagFilterProps): ReactNode {
   const [isSheetVisible, setSheetVisible] = useState(false);
   const chipTags = tags.slice(0, MAX_CHIP_COUNT).map(({ tag }) => tag);
   if (selectedTag !== null && !hasTag(chipTags, selectedTag)) chipTags.unshift(selectedTag);
@@ -51,4 +55,4 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
       />
     </>
   );
-}
+});

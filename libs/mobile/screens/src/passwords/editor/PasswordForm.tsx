@@ -13,7 +13,7 @@ import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useAppNavigation } from '../../navigation/hooks';
 import { VaultGate } from '../../unlock/VaultGate';
-import { StrengthMeter } from './StrengthMeter';
+import { FormStrengthMeter } from './StrengthMeter';
 import { useGeneratorSheet } from './useGeneratorSheet';
 
 const EMPTY_FIELDS: PasswordFields = {
@@ -40,7 +40,7 @@ export function PasswordForm({ loadedEntry }: { loadedEntry: DecryptedEntry | nu
   const { database } = useRuntime();
   const attemptWrite = useAttemptWrite();
   const showSnackbar = useSnackbar();
-  const { control, formState, handleSubmit, setFocus, setValue, watch } = useForm({
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(passwordFieldsSchema),
     defaultValues: loadedEntry?.content ?? EMPTY_FIELDS,
   });
@@ -48,7 +48,6 @@ export function PasswordForm({ loadedEntry }: { loadedEntry: DecryptedEntry | nu
   const { openGenerator, generatorSheet } = useGeneratorSheet((password) =>
     setValue('password', password, { shouldDirty: true, shouldValidate: true }),
   );
-  const [title, username, password = ''] = watch(['title', 'username', 'password']);
 
   function writeEntry(vaultKey: SecretKey, fields: PasswordFields): boolean {
     return attemptWrite(() => {
@@ -113,7 +112,7 @@ export function PasswordForm({ loadedEntry }: { loadedEntry: DecryptedEntry | nu
                 {...CREDENTIAL_INPUT_PROPS}
                 {...getNextKeyProps('site')}
               />
-              <StrengthMeter password={password} relatedText={`${title} ${username}`} />
+              <FormStrengthMeter control={control} />
             </Stack>
             <FormTextField
               control={control}

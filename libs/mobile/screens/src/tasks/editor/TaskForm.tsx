@@ -7,21 +7,15 @@ import {
 } from '@daykeep/domain/tasks';
 import { useRecordRepository } from '@daykeep/state/app';
 import { createTask, saveTask } from '@daykeep/state/tasks';
-import { FormBody, sizes } from '@daykeep/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useForm } from 'react-hook-form';
 import { EditorScreen } from '../../common/EditorScreen';
-import { FormTextField } from '../../common/FormTextField';
 import { useAttemptWrite } from '../../common/useAttemptWrite';
 import { useWriteAndClose } from '../../common/useWriteAndClose';
 import { useDeleteTask } from '../useDeleteTask';
 import { useSeriesScope } from '../useSeriesScope';
-import { ChecklistField } from './ChecklistField';
-import { ClassificationFields } from './ClassificationFields';
-import { ProjectField } from './ProjectField';
-import { ScheduleFields } from './ScheduleFields';
+import { TaskFields } from './TaskFields';
 
 interface TaskFormProps {
   /** Undefined for a new task. */
@@ -57,36 +51,7 @@ export function TaskForm({ loadedTask, initialDraft }: TaskFormProps): ReactNode
       saveAction={{ label: 'Save task', onPress: submitForm }}
       deleteAction={deleteAction}
     >
-      <FormBody>
-        <FormTextField
-          control={form.control}
-          name="title"
-          label="Title"
-          placeholder="What needs doing?"
-          autoFocus={!loadedTask}
-          returnKeyType="done"
-          multiline
-          submitBehavior="blurAndSubmit"
-          style={styles.growingInput}
-        />
-        <FormTextField
-          control={form.control}
-          name="notes"
-          label="Notes"
-          placeholder="Details, links, anything else"
-          multiline
-          style={styles.growingInput}
-        />
-        <FormProvider {...form}>
-          <ProjectField />
-          <ChecklistField />
-          <ScheduleFields loadedTask={loadedTask} />
-          <ClassificationFields />
-        </FormProvider>
-      </FormBody>
+      <TaskFields form={form} loadedTask={loadedTask} />
     </EditorScreen>
   );
 }
-
-// One line tall until the text needs more.
-const styles = StyleSheet.create({ growingInput: { minHeight: sizes.field } });

@@ -1,7 +1,7 @@
 import type { Task } from '@daykeep/domain/tasks';
 import { useToday } from '@daykeep/state/app';
 import { SectionListBody } from '@daykeep/ui';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { SwipeableTaskRow } from './SwipeableTaskRow';
 import { useTaskSections } from './useTaskSections';
@@ -29,19 +29,24 @@ export function TaskList({
   const today = useToday();
   const refreshProps = usePullToRefresh();
   const { sections, loadNextPage } = useTaskSections(openTasks, doneTasks);
+  const renderTask = useCallback(
+    (task: Task) => (
+      <SwipeableTaskRow
+        task={task}
+        listDate={task.status === 'done' ? undefined : today}
+        isProjectHidden={isProjectHidden}
+      />
+    ),
+    [today, isProjectHidden],
+  );
+
   return (
     <SectionListBody
       {...slots}
       {...refreshProps}
       sections={sections}
       getKey={getTaskKey}
-      renderItem={(task) => (
-        <SwipeableTaskRow
-          task={task}
-          listDate={task.status === 'done' ? undefined : today}
-          isProjectHidden={isProjectHidden}
-        />
-      )}
+      renderItem={renderTask}
       onEndReached={loadNextPage}
     />
   );

@@ -28,7 +28,7 @@ function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }):
   const records = useRecordRepository();
   const projects = useRecords('project');
   const attemptWrite = useAttemptWrite();
-  const { control, handleSubmit, formState, watch } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(projectFormSchema),
     defaultValues: {
       name: loadedProject?.name ?? '',
@@ -51,7 +51,7 @@ function ProjectForm({ loadedProject }: { loadedProject: Project | undefined }):
       saveAction={{ label: 'Save project', onPress: saveProject }}
     >
       <FormBody>
-        <ProjectPreview name={watch('name').trim()} color={watch('color')} />
+        <ProjectPreview control={control} />
         <FormTextField
           control={control}
           name="name"

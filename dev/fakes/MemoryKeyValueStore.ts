@@ -23,4 +23,7 @@ export class MemoryKeyValueStore implements KeyValueStore {
   getAllKeys(): string[] {
     return [...this.values.keys()];
   }
+
+  /** A map keeps no replaced values. */
+  trim(): void {}
 }

@@ -9,6 +9,8 @@ const STORAGE_KEY = 'previewSettings';
 
 export interface SampleDataOptions {
   includeRecords: boolean;
+  /** Moves one sample record of each type to Recently deleted. */
+  includeDeletedRecords?: boolean;
   /** Without it the device is offline only. */
   signIn?: SignIn;
 }

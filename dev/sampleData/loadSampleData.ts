@@ -13,14 +13,16 @@ import { addSampleNotes } from './addSampleNotes';
 import { addSampleNotifications } from './addSampleNotifications';
 import { addSamplePasswords } from './addSamplePasswords';
 import { addSampleTasks } from './addSampleTasks';
+import { deleteSampleRecords } from './deleteSampleRecords';
 
 /** Sets up an erased device with the test logins, and fills it with invented records. */
 export async function loadSampleData(
   services: PlatformServices,
-  { includeRecords, signIn }: SampleDataOptions,
+  { includeRecords, includeDeletedRecords, signIn }: SampleDataOptions,
 ): Promise<void> {
   const { database } = await setUpTestDevice(services, signIn);
   if (includeRecords) await addSampleRecords(database, services);
+  if (includeDeletedRecords) deleteSampleRecords(database.store, services.clock.now());
 }
 
 export async function addSampleRecords(

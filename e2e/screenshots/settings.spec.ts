@@ -1,6 +1,5 @@
 import { TEST_APP_PASSWORD } from '../../dev/testLogins';
 import {
-  deleteOneRecordOfEachType,
   getButtonByPrefix,
   getVisibleText,
   NEW_APP_PASSWORD,
@@ -38,8 +37,10 @@ test('Settings, offline only', async ({ createDevice }) => {
 });
 
 test('Recently deleted', async ({ createDevice }) => {
-  const device = await startApp(createDevice, { includeRecords: true });
-  await deleteOneRecordOfEachType(device);
+  const device = await startApp(createDevice, {
+    includeRecords: true,
+    includeDeletedRecords: true,
+  });
   await openSetting(device, 'Recently deleted');
   await captureScreen(device, 'settings-deleted', { allWidths: true });
 });

@@ -2,7 +2,7 @@ import { expect, type Locator } from '@playwright/test';
 import { TEST_APP_PASSWORD } from '../../dev/testLogins';
 import { choosePin, createAppPassword, finishSetup } from '../entry/entryFlows';
 import type { Device } from '../support/Device';
-import { openFromMore, openTab, unlockApp } from '../support/flows';
+import { openFromMore, openTab } from '../support/flows';
 import type { Mailbox } from '../support/Mailbox';
 
 export const NEW_APP_PASSWORD = 'purple lantern river stone';
@@ -105,22 +105,4 @@ export async function setUpOfflineOnly(device: Device): Promise<void> {
   await choosePin(device);
   await createAppPassword(device, NEW_APP_PASSWORD);
   await finishSetup(device);
-}
-
-/** Marks the first stored record of each type as deleted, each a day before the last. */
-export async function deleteOneRecordOfEachType(device: Device): Promise<void> {
-  await device.page.evaluate(async () => {
-    const { keyValueStore, secureStore, clock } = window.daykeep.services;
-    const storage = keyValueStore.open('database-a', (await secureStore.get('storeKey')) ?? '');
-    const types = new Set(['profile']);
-    for (const key of storage.getAllKeys().filter((key) => key.startsWith('record/'))) {
-      const entry = JSON.parse(storage.getString(key) ?? '');
-      if (types.has(entry.type)) continue;
-      entry.record.deletedAt = new Date(clock.now() - types.size * 86_400_000).toISOString();
-      types.add(entry.type);
-      storage.set(key, JSON.stringify(entry));
-    }
-  });
-  await device.reload();
-  await unlockApp(device);
 }

@@ -4,7 +4,6 @@ import { expect, test } from '../support/test';
 import {
   changePassword,
   chooseCurrency,
-  deleteOneRecordOfEachType,
   expectErased,
   expectPasswordAccepted,
   getButtonByPrefix,
@@ -93,8 +92,10 @@ test('Delete all data erases an offline-only phone', async ({ createDevice }) =>
 test('a deleted password entry is listed without its title and restored', async ({
   createDevice,
 }) => {
-  const device = await startApp(createDevice, { includeRecords: true });
-  await deleteOneRecordOfEachType(device);
+  const device = await startApp(createDevice, {
+    includeRecords: true,
+    includeDeletedRecords: true,
+  });
   await device.page.setViewportSize({ width: 390, height: 1600 });
   await openSetting(device, 'Recently deleted');
 

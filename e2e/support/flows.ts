@@ -11,6 +11,7 @@ type CreateDevice = (options?: DeviceOptions) => Promise<Device>;
 export interface StartOptions extends DeviceOptions {
   /** Adds the sample records. */
   includeRecords?: boolean;
+  includeDeletedRecords?: boolean;
   /** Signs in to this address's account. The device then runs on real time. */
   mailbox?: Mailbox;
 }
@@ -18,13 +19,13 @@ export interface StartOptions extends DeviceOptions {
 /** Starts a device that is already set up with the test logins, and opens Home. */
 export async function startApp(
   createDevice: CreateDevice,
-  { includeRecords = false, mailbox, ...options }: StartOptions = {},
+  { includeRecords = false, includeDeletedRecords, mailbox, ...options }: StartOptions = {},
 ): Promise<Device> {
   const signIn = mailbox && (await signInThroughApi(mailbox));
   const device = await createDevice({
     ...(signIn && { startTime: 'real' }),
     ...options,
-    sampleData: { includeRecords, signIn },
+    sampleData: { includeRecords, includeDeletedRecords, signIn },
   });
   await unlockApp(device);
   await expect(device.page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();

@@ -161,3 +161,19 @@ test.each([
 
   expect(records.get('habitCheck', check.id) !== undefined).toBe(isExpectedLive);
 });
+
+describe('compaction', () => {
+  const hasPage = () =>
+    runtime.database.storage.getAllKeys().some((key) => key.startsWith('page/'));
+
+  test('runs 5 s after the last of many edits', async () => {
+    runtime.database.syncSettings.update({ syncEnabled: false });
+    for (let index = 0; index < 1000; index++)
+      runtime.database.records.create('task', { title: 'Call' });
+
+    await jest.advanceTimersByTimeAsync(4999);
+    expect(hasPage()).toBe(false);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(hasPage()).toBe(true);
+  });
+});

@@ -1,1 +1,2 @@
 export * from './groupBy';
+export * from './splitIntoBatches';

@@ -100,5 +100,6 @@ export const transactionDefinition = defineRecord({
   schema: transactionSchema,
   getPartition: ({ date }) => date.slice(0, 7),
   isLoadDeferred: (partition, today) => !today.startsWith(partition),
+  isStoredUnpaged: ({ occurrence }) => occurrence !== undefined,
   getIdentity: ({ occurrence }) => (occurrence ? [occurrence.billId, occurrence.date] : null),
 });

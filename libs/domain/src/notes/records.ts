@@ -20,5 +20,6 @@ export type Note = RecordWith<typeof noteSchema>;
 export const noteDefinition = defineRecord({
   schema: noteSchema,
   isLoadDeferred: () => true,
+  isStoredUnpaged: () => true,
   keepsConflictCopies: true,
 });

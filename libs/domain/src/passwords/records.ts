@@ -10,5 +10,6 @@ export type PasswordEntry = RecordWith<typeof passwordEntrySchema>;
 export const passwordEntryDefinition = defineRecord({
   schema: passwordEntrySchema,
   isLoadDeferred: () => true,
+  isStoredUnpaged: () => true,
   keepsConflictCopies: true,
 });

@@ -25,6 +25,11 @@ export interface RecordDefinition<Schema extends z.ZodType> {
   getPartition?: (fields: z.output<Schema>) => string;
   /** Whether Home can be shown before `partition` is loaded. */
   isLoadDeferred?: (partition: string, today: string) => boolean;
+  /**
+   * Keeps the record out of storage pages: because it is large, because an earlier version must not
+   * outlive its edit, or because Home looks it up by id before its partition is loaded.
+   */
+  isStoredUnpaged?: (fields: z.output<Schema>) => boolean;
   /** The values that the id is derived from, for records that two devices can both create. */
   getIdentity?: (fields: z.output<Schema>) => string[] | null;
   getBlobKey?: (fields: z.output<Schema>) => string | null;

@@ -33,5 +33,6 @@ export const documentDefinition = defineRecord({
   schema: documentSchema,
   isLoadDeferred: () => true,
   getBlobKey: ({ blobKey }) => blobKey,
+  isStoredUnpaged: () => true,
   keepsConflictCopies: true,
 });

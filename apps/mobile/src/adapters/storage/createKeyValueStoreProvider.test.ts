@@ -67,8 +67,9 @@ test('the next start removes the file of a deleted instance', () => {
 });
 
 test('reopening a deleted instance applies the new key', () => {
-  const instance = createProviderWithDeletedInstance().open('records', secondKey);
+  createProviderWithDeletedInstance().open('records', secondKey);
 
+  const instance = jest.mocked(createMMKV).mock.results.at(-1).value;
   expect(instance.encrypt).toHaveBeenCalledWith(secondKey, 'AES-256');
 });
 
@@ -78,4 +79,18 @@ test('a reopened instance survives the next start', () => {
   const restartedProvider = createKeyValueStoreProvider();
 
   expect(restartedProvider.open('records', secondKey).getAllKeys()).toEqual(['title']);
+});
+
+test('a removal that MMKV cannot write throws', () => {
+  const store = createKeyValueStoreProvider().open('records', firstKey);
+  store.set('title', 'Rent');
+  mockFiles.get('records').delete = () => false;
+
+  expect(() => store.remove('title')).toThrow('MMKV removal failed');
+});
+
+test('removing an absent key does not throw', () => {
+  const store = createKeyValueStoreProvider().open('records', firstKey);
+
+  expect(() => store.remove('title')).not.toThrow();
 });

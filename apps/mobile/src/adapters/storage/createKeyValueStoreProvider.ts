@@ -1,4 +1,4 @@
-import type { KeyValueStoreProvider } from '@daykeep/core/platform';
+import type { KeyValueStore, KeyValueStoreProvider } from '@daykeep/core/platform';
 import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv';
 
 const ENCRYPTION_TYPE = 'AES-256';
@@ -10,6 +10,19 @@ function createInstance(id: string, encryptionKey?: string): MMKV {
     // The default strategy discards all data after a checksum error.
     recoveryStrategy: 'recover-on-error',
   });
+}
+
+function createStore(instance: MMKV): KeyValueStore {
+  return {
+    getString: (key) => instance.getString(key),
+    set: (key, value) => instance.set(key, value),
+    remove(key) {
+      // A removal is appended to the file. MMKV returns false when that fails, as for an absent key.
+      if (!instance.remove(key) && instance.contains(key)) throw new Error('MMKV removal failed');
+    },
+    getAllKeys: () => instance.getAllKeys(),
+    trim: () => instance.trim(),
+  };
 }
 
 /**
@@ -35,7 +48,7 @@ export function createKeyValueStoreProvider(): KeyValueStoreProvider {
         else instance.decrypt();
         pendingDeletions.remove(instanceId);
       }
-      return instance;
+      return createStore(instance);
     },
     exists: (instanceId) => !pendingDeletions.contains(instanceId) && existsMMKV(instanceId),
     delete(instanceId) {

@@ -1,13 +1,8 @@
 import { AccountApi, type TokenStore } from '@daykeep/api-client';
 import { DATABASE_INSTANCE_IDS, type DatabaseInstanceId, type Device } from '../device';
 import type { KeyBundle, SecretKey } from '../keys';
-import type { PlatformServices, SecureStore } from '../platform';
-import {
-  createRecordIdDeriver,
-  RECORD_KEY_PREFIX,
-  RecordRepository,
-  RecordStore,
-} from '../records';
+import type { KeyValueStore, PlatformServices, SecureStore } from '../platform';
+import { createRecordIdDeriver, isRecordStoreKey, RecordRepository, RecordStore } from '../records';
 import { createClosableStorage, StoredValue, type ClosableStorage } from '../storage';
 import {
   BLOB_UPLOADS_KEY,
@@ -18,7 +13,7 @@ import {
   type SyncContext,
 } from '../sync';
 
-const FORMAT_VERSION = '1';
+const FORMAT_VERSION = '2';
 const FORMAT_VERSION_KEY = 'formatVersion';
 const KEYS_KEY = 'keys';
 const SYNC_SETTINGS_KEY = 'syncSettings';
@@ -62,7 +57,7 @@ export interface LocalDatabase extends SyncContext {
   api: AccountApi;
 }
 
-/** Loads no record: see `RecordStore.loadInitialRecords`. Never writes. */
+/** Loads no record: see `RecordStore.loadInitialRecords`. */
 export async function openLocalDatabase(
   services: PlatformServices,
   device: Device,
@@ -72,10 +67,7 @@ export async function openLocalDatabase(
   const encodedSyncKey = await secureStore.get(`${instanceId}.syncKey`);
   if (!encodedSyncKey) throw new Error(`keystore has no sync key for ${instanceId}`);
   const storage = createClosableStorage(keyValueStore.open(instanceId, device.storeKey));
-  const formatVersion = storage.getString(FORMAT_VERSION_KEY);
-  if (formatVersion !== FORMAT_VERSION) {
-    throw new Error(`${instanceId} has format version ${formatVersion}, not ${FORMAT_VERSION}`);
-  }
+  migrateFormat(storage, instanceId);
 
   const keys = new StoredValue(storage, KEYS_KEY, {} as StoredKeys);
   const syncKey = {
@@ -165,8 +157,18 @@ export async function removeTokens(
 /** Copies what features keep in `storage` beside the records, keys and sync state. */
 export function copyFeatureSettings(source: LocalDatabase, target: LocalDatabase): void {
   for (const key of source.storage.getAllKeys()) {
-    if (key.startsWith(RECORD_KEY_PREFIX) || CORE_KEYS.has(key)) continue;
+    if (isRecordStoreKey(key) || CORE_KEYS.has(key)) continue;
     target.storage.set(key, source.storage.getString(key) as string);
+  }
+}
+
+function migrateFormat(storage: KeyValueStore, instanceId: DatabaseInstanceId): void {
+  const formatVersion = storage.getString(FORMAT_VERSION_KEY);
+  if (formatVersion === '1') {
+    // Version 1 is version 2 without pages, which compaction adds later.
+    storage.set(FORMAT_VERSION_KEY, FORMAT_VERSION);
+  } else if (formatVersion !== FORMAT_VERSION) {
+    throw new Error(`${instanceId} has format version ${formatVersion}, not ${FORMAT_VERSION}`);
   }
 }
 

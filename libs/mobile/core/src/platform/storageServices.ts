@@ -1,9 +1,11 @@
-/** Synchronous storage. Each `set` is atomic and throws when it cannot be written. */
+/** Synchronous storage. Each `set` and `remove` is atomic and throws when it cannot be written. */
 export interface KeyValueStore {
   getString(key: string): string | undefined;
   set(key: string, value: string): void;
   remove(key: string): void;
   getAllKeys(): string[];
+  /** Frees the space of replaced and removed values. Rewrites the whole store. */
+  trim(): void;
 }
 
 export interface KeyValueStoreProvider {

@@ -5,9 +5,12 @@ import {
   type RecordType,
 } from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
-import { forEachInChunks, forEachInSlices } from '../scheduling';
-import { getEntryKey, getKeyId, getLiveRecord, type RecordEntry } from './recordEntry';
-import { scanRecordKeys } from './scanRecordKeys';
+import { forEachInSlices } from '../scheduling';
+import { Compactor } from './Compactor';
+import { EntryStorage } from './EntryStorage';
+import { getLiveRecord, type RecordEntry } from './recordEntry';
+import { isEntryKey, isPartitionDeferred } from './storageKeys';
+import { WriteBuffer } from './WriteBuffer';
 
 const BLOB_RECORD_TYPES = RECORD_TYPES.filter((type) => getRecordDefinition(type).getBlobKey);
 
@@ -30,35 +33,40 @@ export class RecordStore {
   private readonly restorableEntriesById = new Map<string, RecordEntry>();
   private readonly listeners = new Set<RecordListener>();
   private batchedChangesById: Map<string, RecordChange> | null = null;
-  /** Both are empty once every record is loaded. */
   private deferredKeys: string[] = [];
-  private deferredPrefixes: string[] = [];
+  /** What `getEntry` has found in storage, absence included. Null when every record is loaded. */
+  private unloadedEntriesById: Map<string, RecordEntry | undefined> | null = null;
+  private readonly entryStorage: EntryStorage;
+  private readonly compactor: Compactor;
+  /** Set during a slice of `forEachInBatches`. */
+  private writeBuffer: WriteBuffer | null = null;
 
-  constructor(private readonly storage: KeyValueStore) {}
+  constructor(storage: KeyValueStore) {
+    this.entryStorage = new EntryStorage(storage);
+    this.compactor = new Compactor(storage, this.entryStorage, this.entriesById);
+  }
 
   /** Loads the records that Home needs. Must precede any write. */
   async loadInitialRecords(today: string): Promise<void> {
-    const { initialKeys, deferredKeys, deferredPrefixes } = await scanRecordKeys(
-      this.storage,
-      today,
-    );
-    this.deferredKeys = deferredKeys;
-    this.deferredPrefixes = deferredPrefixes;
-    await this.loadKeys(initialKeys);
-    await forEachInChunks(deferredKeys, (key) => {
-      if (this.entriesById.has(getKeyId(key))) this.resolveDuplicate(key);
-    });
+    this.unloadedEntriesById = new Map();
+    const partitions = [...(await this.entryStorage.scanKeys())];
+    const listKeys = (isDeferred: boolean): string[] =>
+      partitions.flatMap(([path, keys]) =>
+        isPartitionDeferred(path, today) === isDeferred ? keys : [],
+      );
+    this.deferredKeys = listKeys(true);
+    await this.loadKeys(listKeys(false));
   }
 
   async loadRemainingRecords(): Promise<void> {
     await this.loadKeys(this.deferredKeys);
     this.deferredKeys = [];
-    this.deferredPrefixes = [];
+    this.unloadedEntriesById = null;
   }
 
   /** Reads from storage when the entry is not loaded yet. */
   getEntry(id: string): RecordEntry | undefined {
-    return this.entriesById.get(id) ?? this.readUnloadedEntries(id).reduce(pickLatest, undefined);
+    return this.writeBuffer?.get(id) ?? this.entriesById.get(id) ?? this.findUnloadedEntry(id);
   }
 
   getLoadedEntry(id: string): RecordEntry | undefined {
@@ -90,16 +98,12 @@ export class RecordStore {
 
   /** Persists `entry`, then reports it. Throws if storage cannot be written. */
   writeEntry(entry: RecordEntry): void {
-    const { id } = entry.record;
-    const previousEntry = this.entriesById.get(id);
-    const previousEntries = previousEntry ? [previousEntry] : this.readUnloadedEntries(id);
-    const key = getEntryKey(entry);
-    this.storage.set(key, JSON.stringify(entry));
-    // A crash here leaves the record under both keys, which `resolveDuplicate` repairs.
-    for (const previousKey of previousEntries.map(getEntryKey)) {
-      if (previousKey !== key) this.storage.remove(previousKey);
+    if (entry.isPurged) this.compactor.requestCompaction();
+    if (this.writeBuffer) {
+      this.writeBuffer.add(entry, this.getEntry(entry.record.id));
+    } else {
+      this.writeUnpagedEntry(entry);
     }
-    this.runBatch(() => this.cacheEntry(entry));
   }
 
   /** Reports the writes that `operation` makes as one change list. They are not one transaction. */
@@ -116,12 +120,22 @@ export class RecordStore {
     }
   }
 
-  /** Processes many items without blocking the interface, with one change list per time slice. */
+  /**
+   * Processes many items without blocking the interface, with one change list per time slice. A
+   * slice's writes are persisted by its end, and may be reordered as `WriteBuffer` describes.
+   */
   forEachInBatches<Item>(
     items: readonly Item[],
     processItem: (item: Item, index: number) => void,
   ): Promise<void> {
-    return forEachInSlices(items, processItem, (runSlice) => this.runBatch(runSlice));
+    return forEachInSlices(items, processItem, (runSlice) =>
+      this.runBatch(() => this.runBuffered(runSlice)),
+    );
+  }
+
+  /** Does nothing until every record is loaded. Calls must not overlap. */
+  async compactIfDue(): Promise<void> {
+    if (!this.unloadedEntriesById) await this.compactor.compactIfDue();
   }
 
   readonly subscribe = (listener: RecordListener): (() => void) => {
@@ -133,50 +147,59 @@ export class RecordStore {
     this.listeners.forEach((listener) => listener(changes));
   }
 
-  /** Bypasses `runBatch`, whose map lookups would cost a third as much as parsing on Hermes. */
-  private loadKeys(keys: string[]): Promise<void> {
-    const changes: RecordChange[] = [];
-    const duplicateKeys: string[] = [];
-    const loadKey = (key: string): void => {
-      const entry = this.readEntry(key);
-      // The record has moved to another key since the scan.
-      if (!entry) return;
-      if (this.entriesById.has(entry.record.id)) {
-        duplicateKeys.push(key);
-        return;
-      }
-      const next = this.indexEntry(entry);
-      if (next) changes.push({ type: entry.type, previous: undefined, next });
-    };
-    return forEachInSlices(keys, loadKey, (runSlice) => {
-      runSlice();
-      this.reportChanges(changes.slice());
-      changes.length = 0;
-      duplicateKeys.splice(0).forEach((key) => this.resolveDuplicate(key));
+  private runBuffered(operation: () => void): void {
+    if (this.writeBuffer) return operation();
+    const writeBuffer = new WriteBuffer({
+      hasUnpagedEntry: (id) => this.entryStorage.hasUnpagedEntry(id),
+      writeUnpagedEntry: (entry) => this.writeUnpagedEntry(entry),
+      writePage: (entries) => this.writePage(entries),
     });
-  }
-
-  /** Keeps the later of the entry under `key` and the loaded entry with the same id. */
-  private resolveDuplicate(key: string): void {
-    const loadedEntry = this.entriesById.get(getKeyId(key));
-    const storedEntry = this.readEntry(key);
-    if (!loadedEntry || !storedEntry || getEntryKey(loadedEntry) === key) return;
-    if (pickLatest(loadedEntry, storedEntry) === loadedEntry) {
-      this.storage.remove(key);
-    } else {
-      this.storage.remove(getEntryKey(loadedEntry));
-      this.runBatch(() => this.cacheEntry(storedEntry));
+    this.writeBuffer = writeBuffer;
+    try {
+      operation();
+    } finally {
+      this.writeBuffer = null;
+      writeBuffer.flush();
     }
   }
 
-  /** One lookup for each deferred partition is far cheaper than an index of every key. */
-  private readUnloadedEntries(id: string): RecordEntry[] {
-    return this.deferredPrefixes.flatMap((prefix) => this.readEntry(prefix + id) ?? []);
+  private writeUnpagedEntry(entry: RecordEntry): void {
+    this.entryStorage.writeUnpagedEntry(entry);
+    this.compactor.countUnpagedEntry(entry);
+    this.runBatch(() => this.cacheEntry(entry));
+    this.entryStorage.removeReplacedKey();
   }
 
-  private readEntry(key: string): RecordEntry | undefined {
-    const json = this.storage.getString(key);
-    return json === undefined ? undefined : JSON.parse(json);
+  private writePage(entries: RecordEntry[]): void {
+    this.compactor.requestCompaction();
+    this.entryStorage.writePage(entries);
+    entries.forEach((entry) => this.cacheEntry(entry));
+  }
+
+  /** Bypasses `runBatch`, whose map lookups would cost a third as much as parsing on Hermes. */
+  private loadKeys(keys: string[]): Promise<void> {
+    const changes: RecordChange[] = [];
+    const loadKey = (key: string): void => {
+      const isUnpaged = isEntryKey(key);
+      for (const entry of this.entryStorage.readEntries(key)) {
+        // A later page or an edit has already supplied the record.
+        if (this.entriesById.has(entry.record.id)) continue;
+        if (isUnpaged) this.compactor.countUnpagedEntry(entry);
+        const next = this.indexEntry(entry);
+        if (next) changes.push({ type: entry.type, previous: undefined, next });
+      }
+    };
+    return forEachInSlices(keys, loadKey, (runSlice) => {
+      runSlice();
+      this.reportChanges(changes.splice(0));
+    });
+  }
+
+  private findUnloadedEntry(id: string): RecordEntry | undefined {
+    const entriesById = this.unloadedEntriesById;
+    if (!entriesById) return undefined;
+    if (!entriesById.has(id)) entriesById.set(id, this.entryStorage.findEntry(id));
+    return entriesById.get(id);
   }
 
   private cacheEntry(entry: RecordEntry): void {
@@ -201,8 +224,4 @@ export class RecordStore {
     if (!liveRecord && !entry.isPurged) this.restorableEntriesById.set(id, entry);
     return liveRecord;
   }
-}
-
-function pickLatest(first: RecordEntry | undefined, second: RecordEntry): RecordEntry | undefined {
-  return first && first.record.updatedAt >= second.record.updatedAt ? first : second;
 }

@@ -5,3 +5,4 @@ export * from './recordEntry';
 export * from './RecordRepository';
 export * from './RecordStore';
 export * from './validateRecordFields';
+export { isRecordStoreKey } from './storageKeys';

@@ -1,4 +1,4 @@
-import { getRecordPartition, type AnyRecord, type RecordType } from '@daykeep/domain/records';
+import type { AnyRecord, RecordType } from '@daykeep/domain/records';
 
 /** Present until the server acknowledges the entry's current version. */
 export interface PendingState {
@@ -15,7 +15,7 @@ export interface PendingState {
   isFromBackup?: true;
 }
 
-/** A record and its sync state: the unit of one atomic storage write. */
+/** A record and its sync state, which are always written together. */
 export interface RecordEntry {
   type: RecordType;
   record: AnyRecord;
@@ -26,10 +26,6 @@ export interface RecordEntry {
 
 export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
 
-export const RECORD_KEY_PREFIX = 'record/';
-export const DELETED_PARTITION = 'deleted';
-const ID_LENGTH = 36;
-
 export function getSyncState(entry: RecordEntry, hasAccount: boolean): SyncState {
   if (entry.record.conflictOfId) return 'conflict';
   if (!hasAccount) return 'local';
@@ -38,20 +34,6 @@ export function getSyncState(entry: RecordEntry, hasAccount: boolean): SyncState
 
 export function getLiveRecord(entry: RecordEntry | undefined): AnyRecord | undefined {
   return entry?.record.deletedAt === null ? entry.record : undefined;
-}
-
-export function getEntryKey({ type, record }: RecordEntry): string {
-  const partition = record.deletedAt ? DELETED_PARTITION : getRecordPartition(type, record);
-  return `${RECORD_KEY_PREFIX}${type}/${partition}/${record.id}`;
-}
-
-export function getKeyId(key: string): string {
-  return key.slice(-ID_LENGTH);
-}
-
-/** The part of `key` that the records of one partition share. */
-export function getKeyPrefix(key: string): string {
-  return key.slice(0, -ID_LENGTH);
 }
 
 export function createPurgedEntry(

@@ -16,6 +16,7 @@ export function createClosableStorage(storage: KeyValueStore): ClosableStorage {
     set: (key, value) => getOpenStorage().set(key, value),
     remove: (key) => getOpenStorage().remove(key),
     getAllKeys: () => getOpenStorage().getAllKeys(),
+    trim: () => getOpenStorage().trim(),
     close() {
       isClosed = true;
     },

@@ -7,6 +7,7 @@ import { reminderSaga } from '../reminders';
 import { purgeSaga } from '../settings/purgeSaga';
 import { syncSaga } from '../sync';
 import { vaultSaga } from '../vault';
+import { compactionSaga } from './compactionSaga';
 import type { Runtime } from './Runtime';
 import { warmCaches } from './warmCaches';
 
@@ -22,6 +23,7 @@ export function* runBackgroundWork(runtime: Runtime): SagaIterator {
   yield fork(restartOnError, async () => retryUnreadableEnvelopes(runtime.database));
   yield fork(restartOnError, () => purgeSaga(runtime.database));
   yield fork(restartOnError, () => syncSaga(runtime.database, runtime.synchronize));
+  yield fork(restartOnError, () => compactionSaga(runtime.database.store));
   yield fork(vaultSaga, runtime);
   // These two do a frame or more of work at once, so each starts in a task of its own.
   yield call(yieldToEventLoop);

@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { ColorName } from '../theme/colors';
+import { useBackgroundStyles } from '../theme/colorStyles';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -47,6 +48,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const backgroundStyles = useBackgroundStyles();
   const { background, foreground } = variantColors[variant];
   const contentColor = color ?? foreground;
   const isSmall = size === 'small';
@@ -59,7 +61,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        background ? { backgroundColor: colors[background] } : styles.text,
+        background ? backgroundStyles[background] : styles.text,
         variant === 'outline' && { borderWidth: 1, borderColor: colors.border },
         isLoading && styles.loading,
         style,

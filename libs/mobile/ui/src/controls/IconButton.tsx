@@ -27,7 +27,9 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const isPlain = variant === 'plain';
   const defaultColor = variant === 'primary' ? 'onPrimary' : 'text';
+  const glyph = <Icon icon={icon} color={color ?? defaultColor} size={isPlain ? 22 : 20} />;
   return (
     <Touchable
       aria-label={label}
@@ -35,12 +37,12 @@ export function IconButton({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.face, variant !== 'plain' && styles[variant]]}>
-        <Icon icon={icon} color={color ?? defaultColor} size={variant === 'plain' ? 22 : 20} />
-      </View>
-      <View aria-hidden style={styles.badge}>
-        <CountBadge count={badgeCount} />
-      </View>
+      {isPlain ? glyph : <View style={[styles.face, styles[variant]]}>{glyph}</View>}
+      {badgeCount > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <CountBadge count={badgeCount} />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -32,34 +32,40 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const [isPressed, setPressed] = useState(false);
+  const hasControl = Boolean(leadingControl || trailingControl);
   const content = <RowContent {...contentProps} />;
   const contentStyle = [
     styles.content,
+    hasControl && styles.besideControl,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailingControl) && styles.beforeControl,
   ];
+  // With a control, the pressed colour belongs to the view around both.
+  const pressedProps: TouchableProps = hasControl
+    ? { pressedStyle: null, onPressIn: () => setPressed(true), onPressOut: () => setPressed(false) }
+    : { pressedStyle: styles.pressed };
+  const body = onPress ? (
+    <Touchable
+      {...pressedProps}
+      role={role}
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityHint={accessibilityHint}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={contentStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={contentStyle}>{content}</View>
+  );
+  if (!hasControl) return body;
   return (
     <View style={[styles.row, isPressed && styles.pressed]}>
       {leadingControl ? <View style={styles.control}>{leadingControl}</View> : null}
-      {onPress ? (
-        <Touchable
-          role={role}
-          aria-label={label}
-          aria-checked={isChecked}
-          accessibilityHint={accessibilityHint}
-          isDisabled={isDisabled}
-          onPress={() => onPress()}
-          onLongPress={onLongPress}
-          onPressIn={() => setPressed(true)}
-          onPressOut={() => setPressed(false)}
-          style={contentStyle}
-          pressedStyle={null}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={contentStyle}>{content}</View>
-      )}
+      {body}
       {trailingControl ? <View style={styles.control}>{trailingControl}</View> : null}
     </View>
   );
@@ -69,7 +75,6 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   pressed: { backgroundColor: colors.fill },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -77,6 +82,7 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     paddingHorizontal: 14,
     paddingVertical: 7,
   },
+  besideControl: { flex: 1 },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: spacing.xs },
   control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },

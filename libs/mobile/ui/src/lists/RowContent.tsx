@@ -68,9 +68,7 @@ export function RowContent({
       ) : null}
       {trailing}
       {hasChevron && !(isTextLarge && trailing) && (
-        <View style={styles.chevron}>
-          <Icon icon={ChevronRight} color="textMuted" size={18} />
-        </View>
+        <Icon icon={ChevronRight} color="textMuted" size={18} style={styles.chevron} />
       )}
     </>
   );

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { useTheme } from '../theme/ThemeProvider';
+import { useBackgroundStyles } from '../theme/colorStyles';
+import { getSquareStyle } from '../theme/getSquareStyle';
 
 export const ColorDot = memo(function ColorDot({
   color,
@@ -10,10 +11,5 @@ export const ColorDot = memo(function ColorDot({
   color: ColorName;
   size?: number;
 }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View
-      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: colors[color] }}
-    />
-  );
+  return <View style={[getSquareStyle(size, size / 2), useBackgroundStyles()[color]]} />;
 });

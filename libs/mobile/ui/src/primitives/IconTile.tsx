@@ -1,8 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, type ColorName } from '../theme/colors';
+import { useBackgroundStyles } from '../theme/colorStyles';
+import { createStyles, mapToStyles } from '../theme/createStyles';
+import { getSquareStyle } from '../theme/getSquareStyle';
 import { sizes } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -24,16 +26,13 @@ export const IconTile = memo(function IconTile({
   shape = 'square',
   isSolid,
 }: IconTileProps): ReactNode {
-  const { colors } = useTheme();
+  const backgroundStyles = useBackgroundStyles();
+  const tintStyles = useTintStyles();
   const foregroundColor = isSolid ? 'onPrimary' : color;
-  const tileStyle = {
-    width: size,
-    height: size,
-    borderRadius: shape === 'circle' ? size / 2 : Math.round(size * 0.28),
-    backgroundColor: isSolid ? colors[color] : applyOpacity(colors[color], 0.13),
-  };
+  const shapeStyle = getSquareStyle(size, shape === 'circle' ? size / 2 : Math.round(size * 0.28));
+  const colorStyle = (isSolid ? backgroundStyles : tintStyles)[color];
   return (
-    <View aria-hidden style={[styles.tile, tileStyle]}>
+    <View aria-hidden style={[styles.tile, shapeStyle, colorStyle]}>
       {icon ? (
         <Icon icon={icon} color={foregroundColor} size={Math.round(size * 0.52)} />
       ) : (
@@ -50,4 +49,7 @@ export const IconTile = memo(function IconTile({
   );
 });
 
+const useTintStyles = createStyles(({ colors }) =>
+  mapToStyles(colors, (color) => ({ backgroundColor: applyOpacity(color, 0.13) })),
+);
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

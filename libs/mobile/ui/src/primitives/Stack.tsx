@@ -4,23 +4,15 @@ import { mapToStyles } from '../theme/createStyles';
 import { spacing } from '../theme/metrics';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof spacing | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
-  flex?: number;
+  gap?: keyof typeof gapStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
+  flex?: 1;
 }
 
 /** Lays its children out in a column. */
-export function Stack({
-  gap = 'md',
-  align,
-  justify,
-  flex,
-  style,
-  ...viewProps
-}: StackProps): ReactNode {
-  const layout = { alignItems: align, justifyContent: justify, flex };
-  return <View {...viewProps} style={[gapStyles[gap], layout, style]} />;
+export function Stack(props: StackProps): ReactNode {
+  return renderLayout(props);
 }
 
 /** Lays its children out in a row, centred vertically. */
@@ -28,18 +20,46 @@ export function Inline({
   gap = 'sm',
   align = 'center',
   isWrapping,
-  style,
   ...stackProps
 }: StackProps & { isWrapping?: boolean }): ReactNode {
+  return renderLayout({ ...stackProps, gap, align }, isWrapping ? styles.wrappingRow : styles.row);
+}
+
+function renderLayout(
+  { gap = 'md', align, justify, flex, style, ...viewProps }: StackProps,
+  directionStyle?: ViewStyle,
+): ReactNode {
   return (
-    <Stack
-      {...stackProps}
-      gap={gap}
-      align={align}
-      style={[styles.row, isWrapping && styles.wrapping, style]}
+    <View
+      {...viewProps}
+      style={[
+        directionStyle,
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        flex && styles.flexible,
+        style,
+      ]}
     />
   );
 }
 
 const gapStyles = StyleSheet.create(mapToStyles({ ...spacing, none: 0 }, (gap) => ({ gap })));
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrapping: { flexWrap: 'wrap' } });
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+const justifyStyles = StyleSheet.create({
+  'flex-start': { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  flexible: { flex: 1 },
+});

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { createStyles, mapToStyles } from '../theme/createStyles';
+import { useTextColorStyles } from '../theme/colorStyles';
+import { mapToStyles } from '../theme/createStyles';
 import { fonts, maxFontScale, typography, type TextVariant } from '../theme/typography';
 
 export interface TextProps extends NativeTextProps {
@@ -14,7 +15,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** A nested `Text` does not inherit `variant` or `color`; pass them again. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   weight,
@@ -23,7 +24,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const colorStyles = useColorStyles();
+  const colorStyles = useTextColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
@@ -31,17 +32,21 @@ export function Text({
       style={[
         variantStyles[variant],
         colorStyles[color],
-        align && { textAlign: align },
+        align && styles[align],
         weight && weightStyles[weight],
         isTabular && styles.tabular,
         style,
       ]}
     />
   );
-}
+});
 
 // A screen has hundreds of texts, so they share their style objects.
 const variantStyles = StyleSheet.create(typography);
 const weightStyles = StyleSheet.create(mapToStyles(fonts, (fontFamily) => ({ fontFamily })));
-const useColorStyles = createStyles(({ colors }) => mapToStyles(colors, (color) => ({ color })));
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,17 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { useTheme, type Theme } from './ThemeProvider';
+import { themes, useTheme, type Theme } from './ThemeProvider';
 
-/** Returns a hook that calls `buildStyles` once per theme. */
+/** Calls `buildStyles` for each theme, and returns a hook that selects the current theme's styles. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const stylesByTheme = new Map<Theme, Styles>();
-
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
   return function useStyles() {
-    const theme = useTheme();
-    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
-    stylesByTheme.set(theme, styles);
-    return styles;
+    return stylesByScheme[useTheme().colorScheme];
   };
 }
 

@@ -5,7 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Sun from 'lucide-react-native/icons/sun';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { NotificationResponseHandler } from '../notifications/NotificationResponseHandler';
 import type { RouteName, TabParams } from './routeParams';
 import { NativeStack, tabStackScreens } from './stack';
@@ -20,13 +20,16 @@ const TABS: (TabItem<keyof TabParams> & { firstRouteName: RouteName })[] = [
   { key: 'MoreTab', label: 'More', icon: LayoutGrid, firstRouteName: 'More' },
 ];
 
-function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  function selectTab(name: keyof TabParams): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    // The active tab's stack returns to its first screen on this event.
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
-  }
+function MainTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const selectTab = useCallback(
+    (name: keyof TabParams) => {
+      const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+      // The active tab's stack returns to its first screen on this event.
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
   const activeKey = state.routeNames[state.index] as keyof TabParams;
   return <TabBar tabs={TABS} activeKey={activeKey} onSelect={selectTab} />;
 }
@@ -35,7 +38,10 @@ export function MainTabs(): ReactNode {
   return (
     <BottomInsetConsumedContext value>
       <NotificationResponseHandler />
-      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Navigator
+        tabBar={(props) => <MainTabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
         {TABS.map(({ key, firstRouteName }) => (
           <Tabs.Screen key={key} name={key}>
             {() => (

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../fields/SearchField';
+import { flashListDefaults } from '../lists/flashListDefaults';
 import { getRowPosition } from '../lists/flattenSections';
 import { ListRow } from '../lists/ListRow';
 import { CardRow } from '../lists/RowGroup';
@@ -90,10 +91,10 @@ export function OptionSheet<Value extends string | number | null>({
         </View>
       ) : null}
       <FlashList
+        {...flashListDefaults}
         data={matches}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item, index }) => <>{renderOption(item, index)}</>}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.inset}
         ListEmptyComponent={

@@ -23,7 +23,20 @@ export interface SheetProps {
  * The children unmount while the sheet is hidden, or covered by the lock screen or another screen.
  * Keep drafts in the component that renders the sheet, so that they survive a lock.
  */
-export function Sheet({
+export function Sheet({ onHidden, ...sheetProps }: SheetProps): ReactNode {
+  const [isPresented, setPresented] = useState(sheetProps.isVisible);
+  if (sheetProps.isVisible && !isPresented) setPresented(true);
+
+  function handleHidden(): void {
+    setPresented(false);
+    onHidden?.();
+  }
+
+  // Screens and rows hold many closed sheets, which must not subscribe to anything.
+  return isPresented && <PresentedSheet {...sheetProps} onHidden={handleHidden} />;
+}
+
+function PresentedSheet({
   title,
   isVisible,
   onClose,
@@ -35,20 +48,13 @@ export function Sheet({
   const hostId = useId();
   const { registerHost } = useDialogControls();
   const isScreenFocused = useIsScreenFocused();
-  const [isPresented, setPresented] = useState(isVisible);
-  if (isVisible && !isPresented) setPresented(true);
 
   // iOS presents a second modal only from inside the first, so an open sheet hosts the dialogs.
   // One that is closing delays them until it has gone.
   useEffect(
-    () => (isPresented && isScreenFocused ? registerHost(hostId) : undefined),
-    [isPresented, isScreenFocused, registerHost, hostId],
+    () => (isScreenFocused ? registerHost(hostId) : undefined),
+    [isScreenFocused, registerHost, hostId],
   );
-
-  function handleHidden(): void {
-    setPresented(false);
-    onHidden?.();
-  }
 
   return (
     <ModalLayer
@@ -57,7 +63,7 @@ export function Sheet({
       isVisible={isVisible}
       isSuspended={!isScreenFocused}
       onClose={onClose}
-      onHidden={handleHidden}
+      onHidden={onHidden}
     >
       <SheetPanel title={title} isFullHeight={layout === 'list'} onClose={onClose}>
         {layout === 'list' ? (

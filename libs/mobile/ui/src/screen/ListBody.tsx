@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { flashListDefaults } from '../lists/flashListDefaults';
 import { Stack } from '../primitives/Stack';
 import { spacing } from '../theme/metrics';
 import { useRefreshControl, type RefreshProps } from './bodies';
@@ -26,15 +27,6 @@ interface ListBodyProps<Item> extends ListSlots {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** How far beyond the viewport rows are mounted: about four rows. */
-const DRAW_DISTANCE = 250;
-
-// FlashList commits and measures each batch before the first paint. Its default is two rows.
-const firstRenderOptions = { initialDrawBatchSize: 8 };
-
-// Anchoring would hide a record added at the top of the list.
-const scrollAnchoring = { disabled: true };
-
 /** A virtualized list of free-form items. `SectionListBody` draws rows as cards. */
 export function ListBody<Item>({
   items,
@@ -52,21 +44,20 @@ export function ListBody<Item>({
   const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
   // A new function renders every row again, and the screen's layout changes as it opens and scrolls.
   const renderCell = useCallback(
-    ({ item, index }: ListRenderItemInfo<Item>) => (
-      <View style={{ paddingTop: itemGap }}>{renderItem(item, index)}</View>
-    ),
+    ({ item, index }: ListRenderItemInfo<Item>) => {
+      const content = renderItem(item, index);
+      return itemGap > 0 ? <View style={{ paddingTop: itemGap }}>{content}</View> : <>{content}</>;
+    },
     [renderItem, itemGap],
   );
   return (
     <FlashList
       {...scrollProps}
+      {...flashListDefaults}
       {...listProps}
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}
-      overrideProps={firstRenderOptions}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={scrollAnchoring}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { flattenSections, type ListEntry, type ListSection } from '../lists/flattenSections';
 import { CardRow } from '../lists/RowGroup';
@@ -20,27 +20,37 @@ export function SectionListBody<Item>({
   ...slots
 }: SectionListBodyProps<Item>): ReactNode {
   const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
-
-  function renderEntry(entry: ListEntry<Item>): ReactNode {
-    if (entry.type === 'row')
-      return <CardRow position={entry.position}>{renderItem(entry.item)}</CardRow>;
-    const { title, tone, detail, action } = entry.section;
-    return (
-      <View style={title ? styles.header : styles.spacer}>
-        {title ? <SectionHeader title={title} tone={tone} detail={detail} action={action} /> : null}
-      </View>
-    );
-  }
+  // FlashList renders every mounted row again when it receives another function.
+  const renderEntry = useCallback(
+    (entry: ListEntry<Item>) =>
+      entry.type === 'row' ? (
+        <CardRow position={entry.position}>{renderItem(entry.item)}</CardRow>
+      ) : (
+        renderHeader(entry.section)
+      ),
+    [renderItem],
+  );
 
   return (
     <ListBody
       {...slots}
       items={entries}
-      getKey={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
+      getKey={getEntryKey}
+      getItemType={getEntryType}
       renderItem={renderEntry}
       itemGap={0}
     />
+  );
+}
+
+const getEntryKey = (entry: ListEntry<unknown>): string => entry.key;
+const getEntryType = (entry: ListEntry<unknown>): string => entry.type;
+
+function renderHeader({ title, tone, detail, action }: ListSection<unknown>): ReactNode {
+  return (
+    <View style={title ? styles.header : styles.spacer}>
+      {title ? <SectionHeader title={title} tone={tone} detail={detail} action={action} /> : null}
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '../feedback/Badge';
@@ -33,39 +33,54 @@ export function TabBar<Key extends string>({
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
-      {tabs.map(({ key, label, icon, badgeCount = 0 }) => {
-        const isActive = key === activeKey;
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
-            aria-selected={isActive}
-            onPress={() => onSelect(key)}
-            style={styles.tab}
-          >
-            <View collapsable={false} style={[styles.pill, isActive && styles.activePill]}>
-              <Icon icon={icon} color={isActive ? 'accent' : 'textMuted'} />
-              <View style={styles.badge}>
-                <CountBadge count={badgeCount} />
-              </View>
-            </View>
-            <Text
-              variant="micro"
-              weight={isActive ? 'semibold' : 'medium'}
-              color={isActive ? 'text' : 'textMuted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab) => (
+        <Tab key={tab.key} tab={tab} isActive={tab.key === activeKey} onSelect={onSelect} />
+      ))}
     </View>
   );
 }
+
+interface TabProps<Key extends string> {
+  tab: TabItem<Key>;
+  isActive: boolean;
+  onSelect: (key: Key) => void;
+}
+
+function TabButton<Key extends string>({ tab, isActive, onSelect }: TabProps<Key>): ReactNode {
+  const styles = useStyles();
+  const { key, label, icon, badgeCount = 0 } = tab;
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+      aria-selected={isActive}
+      onPress={() => onSelect(key)}
+      style={styles.tab}
+    >
+      <View collapsable={false} style={[styles.pill, isActive && styles.activePill]}>
+        <Icon icon={icon} color={isActive ? 'accent' : 'textMuted'} />
+        {badgeCount > 0 && (
+          <View style={styles.badge}>
+            <CountBadge count={badgeCount} />
+          </View>
+        )}
+      </View>
+      <Text
+        variant="micro"
+        weight={isActive ? 'semibold' : 'medium'}
+        color={isActive ? 'text' : 'textMuted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+// The bar renders on every navigation inside a tab. The assertion keeps the type parameter.
+const Tab = memo(TabButton) as typeof TabButton;
 
 const useStyles = createStyles(({ colors }) => ({
   bar: {

@@ -1,16 +1,15 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
-import Swipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import type { Action } from '../primitives/Action';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { AccessibilityActionsContext, Touchable } from '../primitives/Touchable';
 import type { ColorName } from '../theme/colors';
-import { createStyles } from '../theme/createStyles';
-import { useTheme } from '../theme/ThemeProvider';
+import { useBackgroundStyles } from '../theme/colorStyles';
+import { sizes } from '../theme/metrics';
+import { useSwipeGesture } from './useSwipeGesture';
 
 export interface SwipeAction extends Action {
   icon: IconComponent;
@@ -33,22 +32,12 @@ export function SwipeRow({
   trailingActions = [],
   children,
 }: SwipeRowProps): ReactNode {
-  const styles = useStyles();
-  const { colors, sizes } = useTheme();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [isRevealed, setRevealed] = useState(false);
-  // Stable handlers keep the gestures from being configured again on each render.
-  const revealActions = useCallback(() => setRevealed(true), []);
-  const hideActions = useCallback(() => setRevealed(false), []);
-
-  // Mounting the gestures is most of a row's cost, so only an open row remounts for another item.
-  const [previousItemKey, setPreviousItemKey] = useState(itemKey);
-  const [remountCount, setRemountCount] = useState(0);
-  if (itemKey !== previousItemKey) {
-    setPreviousItemKey(itemKey);
-    if (isRevealed) setRemountCount(remountCount + 1);
-    setRevealed(false);
-  }
+  const backgroundStyles = useBackgroundStyles();
+  const { gesture, contentStyle, isRevealed, close } = useSwipeGesture({
+    itemKey,
+    trailingWidth: trailingActions.length * sizes.swipeAction,
+    onLeadingSwipe: leadingAction?.onPress,
+  });
 
   const allActions = leadingAction ? [leadingAction, ...trailingActions] : trailingActions;
 
@@ -58,62 +47,52 @@ export function SwipeRow({
       allActions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
   };
 
-  function runAction(action: SwipeAction): void {
-    swipeable.current?.close();
-    action.onPress();
-  }
-
-  // Buttons mount only during a swipe, so a closed row exposes no hidden controls.
-  function renderActions(actions: readonly SwipeAction[]): ReactNode {
+  function renderAction({ label, icon, color, onPress }: SwipeAction): ReactNode {
     return (
-      <View style={[styles.actions, { width: actions.length * sizes.swipeAction }]}>
-        {isRevealed &&
-          actions.map((action) => (
-            <Touchable
-              key={action.label}
-              onPress={() => runAction(action)}
-              style={[styles.action, { backgroundColor: colors[action.color] }]}
-            >
-              <Icon icon={action.icon} color="onPrimary" size={20} />
-              <Text variant="micro" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {action.label}
-              </Text>
-            </Touchable>
-          ))}
-      </View>
+      <Touchable
+        key={label}
+        onPress={() => {
+          close();
+          onPress();
+        }}
+        style={[styles.action, backgroundStyles[color]]}
+      >
+        <Icon icon={icon} color="onPrimary" size={20} />
+        <Text variant="micro" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </Touchable>
     );
   }
 
   return (
-    <Swipeable
-      key={remountCount}
-      ref={swipeable}
-      overshootLeft={false}
-      overshootRight={false}
-      leftThreshold={sizes.swipeAction * 0.75}
-      renderLeftActions={leadingAction && (() => renderActions([leadingAction]))}
-      renderRightActions={
-        trailingActions.length > 0 ? () => renderActions(trailingActions) : undefined
-      }
-      onSwipeableOpenStartDrag={revealActions}
-      onSwipeableClose={hideActions}
-      onSwipeableWillOpen={
-        leadingAction &&
-        ((direction) => {
-          if (direction === SwipeDirection.RIGHT) runAction(leadingAction);
-        })
-      }
-      childrenContainerStyle={styles.content}
-    >
-      <AccessibilityActionsContext value={accessibilityProps}>
-        {children}
-      </AccessibilityActionsContext>
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.row}>
+        {/* Buttons mount only during a swipe, so a closed row exposes no hidden controls. */}
+        {isRevealed && (
+          <View style={styles.actions}>
+            {leadingAction && renderAction(leadingAction)}
+            <View style={styles.spacer} />
+            {trailingActions.map(renderAction)}
+          </View>
+        )}
+        <Animated.View style={[backgroundStyles.surface, contentStyle]}>
+          <AccessibilityActionsContext value={accessibilityProps}>
+            {children}
+          </AccessibilityActionsContext>
+          {/* A tap on an open row closes it and does not reach its controls. */}
+          {isRevealed && (
+            <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  content: { backgroundColor: colors.surface },
-  actions: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-}));
+const styles = StyleSheet.create({
+  row: { overflow: 'hidden' },
+  actions: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  spacer: { flex: 1 },
+  action: { width: sizes.swipeAction, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

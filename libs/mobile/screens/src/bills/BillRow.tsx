@@ -29,7 +29,7 @@ function OccurrenceRow({ isInAgenda, ...occurrence }: BillRowProps): ReactNode {
   const [isMenuVisible, setMenuVisible] = useState(false);
   const { recordPayment, menuActions } = useOccurrenceActions(occurrence);
   // The row holds its position for a moment, so a double tap cannot pay the row below it.
-  const { isChecked, setChecked, rowStyle } = useDeferredCheck(false, recordPayment);
+  const { isChecked, setChecked, rowStyle } = useDeferredCheck(bill.id, false, recordPayment);
 
   const labels = BILL_LABELS[bill.type];
   const isOpen = status === 'open';

@@ -15,17 +15,14 @@ export interface TaskRowProps extends TaskDetailsOptions {
 }
 
 /** A task in any list. The checkbox completes or reopens it, and the rest opens its editor. */
-export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
-  // The key keeps a pending tick from moving to another task when a list recycles the row.
-  return <TaskRowContent key={props.task.id} {...props} />;
-});
-
-function TaskRowContent({ task, ...detailsOptions }: TaskRowProps): ReactNode {
+export const TaskRow = memo(function TaskRow({ task, ...detailsOptions }: TaskRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { haptics } = usePlatformServices();
   const setTaskDone = useSetTaskDone();
-  const { isChecked, setChecked, rowStyle } = useDeferredCheck(task.status === 'done', (isDone) =>
-    setTaskDone(task.id, isDone),
+  const { isChecked, setChecked, rowStyle } = useDeferredCheck(
+    task.id,
+    task.status === 'done',
+    (isDone) => setTaskDone(task.id, isDone),
   );
 
   function handleCheck(isDone: boolean): void {
@@ -40,14 +37,15 @@ function TaskRowContent({ task, ...detailsOptions }: TaskRowProps): ReactNode {
         isCompleted={isChecked}
         subtitle={<TaskDetailsLine task={task} {...detailsOptions} />}
         leadingControl={
-          <Checkbox label={task.title} isChecked={isChecked} onChange={handleCheck} />
+          // The key keeps a recycled row from animating to its new task's state.
+          <Checkbox key={task.id} label={task.title} isChecked={isChecked} onChange={handleCheck} />
         }
         trailing={task.status !== 'done' && <TaskMarks task={task} />}
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
       />
     </Animated.View>
   );
-}
+});
 
 function TaskMarks({ task: { repeat, priority } }: { task: Task }): ReactNode {
   return (

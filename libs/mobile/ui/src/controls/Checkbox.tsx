@@ -1,18 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
 import type { ColorName } from '../theme/colors';
+import { useBackgroundStyles } from '../theme/colorStyles';
+import { createStyles, mapToStyles } from '../theme/createStyles';
+import { getSquareStyle } from '../theme/getSquareStyle';
 import { durationsMs, radii, sizes } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 interface CheckboxProps {
   /** Accessible name. */
@@ -32,29 +28,34 @@ export function Checkbox({
   size = sizes.checkbox,
   isDisabled,
 }: CheckboxProps): ReactNode {
-  const { colors } = useTheme();
+  const borderStyles = useBorderStyles();
+  const backgroundStyles = useBackgroundStyles();
   const isMotionReduced = useReducedMotion();
-  const pressScale = useSharedValue(1);
-  // Most boxes in a list are never checked, so the mark's SVG mounts at the first check.
+  const [wasCheckedAtMount] = useState(isChecked);
+  // Most boxes in a list are never checked, so the mark mounts at the first check.
   const [hasMark, setHasMark] = useState(isChecked);
   if (isChecked && !hasMark) setHasMark(true);
-  const shape = { borderRadius: (radii.checkbox * size) / sizes.checkbox };
 
-  const boxStyle = useAnimatedStyle(() => ({ transform: [{ scale: pressScale.get() }] }));
-  const markStyle = useAnimatedStyle(() => {
-    const timing = {
-      duration: isMotionReduced ? durationsMs.fade : durationsMs.check,
-      reduceMotion: ReduceMotion.Never,
-    };
-    return {
-      opacity: withTiming(isChecked ? 1 : 0, timing),
-      transform: [{ scale: withTiming(isChecked || isMotionReduced ? 1 : 0.6, timing) }],
-    };
-  });
-
-  function animatePress(scale: number): void {
-    pressScale.set(withTiming(scale, { duration: durationsMs.press }));
-  }
+  const shapeStyle = getSquareStyle(size, (radii.checkbox * size) / sizes.checkbox);
+  const markDurationMs = isMotionReduced ? durationsMs.fade : durationsMs.check;
+  const hiddenMarkStyle = { opacity: 0, transform: [{ scale: isMotionReduced ? 1 : 0.6 }] };
+  const mark = hasMark && (
+    <Animated.View
+      style={[
+        styles.centered,
+        shapeStyle,
+        backgroundStyles[color],
+        isChecked ? styles.visibleMark : hiddenMarkStyle,
+        { transitionProperty: ['opacity', 'transform'], transitionDuration: markDurationMs },
+        !wasCheckedAtMount && {
+          animationName: { from: hiddenMarkStyle },
+          animationDuration: markDurationMs,
+        },
+      ]}
+    >
+      <Icon icon={Check} color="onPrimary" size={Math.min(size * 0.66, 24)} strokeWidth={3} />
+    </Animated.View>
+  );
 
   return (
     <Touchable
@@ -63,37 +64,39 @@ export function Checkbox({
       aria-checked={isChecked}
       isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
-      onPressIn={() => animatePress(isMotionReduced ? 1 : 0.88)}
-      onPressOut={() => animatePress(1)}
       style={styles.centered}
     >
-      <Animated.View style={[{ width: size, height: size }, boxStyle]}>
-        <View
-          style={[
-            styles.outline,
-            shape,
-            { borderColor: colors[isChecked ? color : 'controlBorder'] },
-          ]}
-        />
+      {({ pressed }) => (
         <Animated.View
           style={[
-            StyleSheet.absoluteFill,
             styles.centered,
-            shape,
-            { backgroundColor: colors[color] },
-            markStyle,
+            styles.outline,
+            shapeStyle,
+            borderStyles[isChecked ? color : 'controlBorder'],
+            pressed && !isMotionReduced && styles.pressed,
+            pressTransition,
           ]}
         >
-          {hasMark && (
-            <Icon icon={Check} color="onPrimary" size={Math.min(size * 0.66, 24)} strokeWidth={3} />
-          )}
+          {mark}
         </Animated.View>
-      </Animated.View>
+      )}
     </Touchable>
   );
 }
 
+// Unlike an animated style, a transition runs no worklet for a box that is never touched.
+const pressTransition = {
+  transitionProperty: 'transform',
+  transitionDuration: durationsMs.press,
+} as const;
+
+const useBorderStyles = createStyles(({ colors }) =>
+  mapToStyles(colors, (borderColor) => ({ borderColor })),
+);
+
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  outline: { flex: 1, borderWidth: 2 },
+  outline: { borderWidth: 2 },
+  pressed: { transform: [{ scale: 0.88 }] },
+  visibleMark: { opacity: 1, transform: [{ scale: 1 }] },
 });

@@ -1,8 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Checkbox, useDeferredCheck } from '../index';
 
-function TaskCheckbox({ onCommit }: { onCommit: (isChecked: boolean) => void }) {
-  const { isChecked, setChecked } = useDeferredCheck(false, onCommit);
+function TaskCheckbox({
+  taskId = 'rent',
+  onCommit,
+}: {
+  taskId?: string;
+  onCommit: (isChecked: boolean) => void;
+}) {
+  const { isChecked, setChecked } = useDeferredCheck(taskId, false, onCommit);
   return <Checkbox label="Pay rent" isChecked={isChecked} onChange={setChecked} />;
 }
 
@@ -46,4 +52,20 @@ test('commits when the row unmounts during the hold', () => {
   screen.unmount();
 
   expect(onCommit.mock.calls).toEqual([[true]]);
+});
+
+test('commits the checked item when the row is recycled during the hold', () => {
+  const onCommit = renderAndCheck();
+
+  screen.rerender(<TaskCheckbox taskId="taxes" onCommit={jest.fn()} />);
+
+  expect(onCommit.mock.calls).toEqual([[true]]);
+});
+
+test('a recycled row does not inherit the check', () => {
+  renderAndCheck();
+
+  screen.rerender(<TaskCheckbox taskId="taxes" onCommit={jest.fn()} />);
+
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
 });

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import { Text } from '../primitives/Text';
 import { createStyles } from '../theme/createStyles';
 import { durationsMs } from '../theme/metrics';
 import { BackButton, HeaderButton, headerFontScale } from './HeaderButton';
 import { getHeaderVariant, isTitleBesideActions, type ScreenHeader } from './ScreenHeader';
-
-const eyebrowOffset = 16;
 
 interface HeaderBarProps {
   header: ScreenHeader;
@@ -25,18 +23,15 @@ export function HeaderBar({
   const styles = useStyles();
   const isCompact = getHeaderVariant(header) === 'compact';
   const isOverlay = isTitleBesideActions(header);
-  const actionsOffset = isOverlay && header.eyebrow && !isCollapsed ? eyebrowOffset : 0;
-
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isCollapsed ? 1 : 0, { duration: durationsMs.fade }),
-  }));
-  const actionsStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(actionsOffset, { duration: durationsMs.fade }) }],
-  }));
+  const isBesideEyebrow = isOverlay && Boolean(header.eyebrow) && !isCollapsed;
+  const transition: CSSTransitionProperties = {
+    transitionProperty: ['opacity', 'transform'],
+    transitionDuration: useReducedMotion() ? 0 : durationsMs.fade,
+  };
 
   return (
     <View style={[styles.bar, isOverlay && styles.overlay]}>
-      <Animated.View style={[styles.background, fadeStyle]} />
+      <Animated.View style={[styles.background, !isCollapsed && styles.hidden, transition]} />
       <View style={[styles.side, (header.onCancel || header.back) && styles.leading]}>
         {header.onCancel ? (
           <HeaderButton label="Cancel" weight="regular" onPress={header.onCancel} />
@@ -59,7 +54,7 @@ export function HeaderBar({
       <View style={[styles.side, styles.trailing, { minWidth: actionsWidth }]}>
         <Animated.View
           onLayout={({ nativeEvent }) => onActionsLayout(nativeEvent.layout.width)}
-          style={[styles.actions, actionsStyle]}
+          style={[styles.actions, isBesideEyebrow && styles.besideEyebrow, transition]}
         >
           {header.actions}
         </Animated.View>
@@ -86,9 +81,11 @@ const useStyles = createStyles(({ colors, sizes }) => ({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
+  hidden: { opacity: 0 },
   side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   leading: { minWidth: 92 },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, paddingHorizontal: 4 },
   actions: { flexDirection: 'row', alignItems: 'center' },
+  besideEyebrow: { transform: [{ translateY: 16 }] },
 }));

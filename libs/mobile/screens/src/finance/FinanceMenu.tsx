@@ -23,7 +23,7 @@ export function FinanceMenu({ month }: { month: string }): ReactNode {
     },
     { label: 'Categories', icon: Tags, onPress: () => navigation.navigate('Categories') },
     { ...useImportAction('statement'), icon: FileDown },
-  ];
+  ].map((action) => ({ ...action, isImmediate: true }));
   return (
     <>
       <IconButton icon={Ellipsis} label="Finance menu" onPress={() => setVisible(true)} />

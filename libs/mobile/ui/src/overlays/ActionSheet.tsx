@@ -11,6 +11,11 @@ export interface MenuAction extends Action {
   description?: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /**
+   * Runs `onPress` without waiting for the sheet to hide. Only for opening a screen that neither
+   * presents a modal nor focuses a field as it opens: both need the sheet's native modal gone.
+   */
+  isImmediate?: boolean;
 }
 
 interface ActionSheetProps {
@@ -20,24 +25,28 @@ interface ActionSheetProps {
   actions: readonly MenuAction[];
 }
 
-/** A menu. The chosen action runs after the sheet has hidden, so keep it mounted until then. */
+/** A menu. By default the chosen action runs after the sheet has hidden, so keep it mounted until then. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   const { closeAndRun, handleHidden } = useAfterHidden(sheetProps.onClose);
+
+  function renderAction(action: MenuAction): ReactNode {
+    const { label, icon, description, isDestructive, isDisabled, isImmediate, onPress } = action;
+    return (
+      <ListRow
+        key={label}
+        title={label}
+        titleColor={isDestructive ? 'danger' : 'text'}
+        subtitle={description}
+        leading={icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+        isDisabled={isDisabled}
+        onPress={() => closeAndRun(onPress, isImmediate)}
+      />
+    );
+  }
+
   return (
     <Sheet {...sheetProps} onHidden={handleHidden}>
-      <RowGroup>
-        {actions.map(({ label, icon, description, isDestructive, isDisabled, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            titleColor={isDestructive ? 'danger' : 'text'}
-            subtitle={description}
-            leading={icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
-            isDisabled={isDisabled}
-            onPress={() => closeAndRun(onPress)}
-          />
-        ))}
-      </RowGroup>
+      <RowGroup>{actions.map(renderAction)}</RowGroup>
     </Sheet>
   );
 }

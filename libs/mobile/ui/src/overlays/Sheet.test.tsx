@@ -19,14 +19,14 @@ function FolderSheet() {
   );
 }
 
-function Menu({ onRename }: { onRename: () => void }) {
+function Menu({ onRename, isImmediate }: { onRename: () => void; isImmediate?: boolean }) {
   const [isVisible, setVisible] = useState(true);
   return (
     <ActionSheet
       title="Folder"
       isVisible={isVisible}
       onClose={() => setVisible(false)}
-      actions={[{ label: 'Rename', onPress: onRename }]}
+      actions={[{ label: 'Rename', onPress: onRename, isImmediate }]}
     />
   );
 }
@@ -56,6 +56,16 @@ test('runs a menu action only after the menu has hidden', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Rename' }));
 
   await waitFor(() => expect(onRename).toHaveReturnedWith(null));
+});
+
+test('runs an immediate menu action at once, and once for a double tap', () => {
+  const onRename = jest.fn();
+  render(wrapInProvider(<Menu onRename={onRename} isImmediate />));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Rename' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Rename' }));
+
+  expect(onRename).toHaveBeenCalledTimes(1);
 });
 
 test('filters options by the search text', async () => {

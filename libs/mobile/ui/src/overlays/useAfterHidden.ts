@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 
 interface AfterHidden {
-  closeAndRun: (callback: () => void) => void;
+  /** Only the first call counts until the sheet has hidden. */
+  closeAndRun: (callback: () => void, isImmediate?: boolean) => void;
   handleHidden: () => void;
 }
 
@@ -9,9 +10,11 @@ interface AfterHidden {
 export function useAfterHidden(onClose: () => void): AfterHidden {
   const pendingCallback = useRef<(() => void) | null>(null);
   return {
-    closeAndRun(callback) {
-      pendingCallback.current ??= callback;
+    closeAndRun(callback, isImmediate) {
       onClose();
+      if (pendingCallback.current) return;
+      pendingCallback.current = isImmediate ? () => {} : callback;
+      if (isImmediate) callback();
     },
     handleHidden() {
       const callback = pendingCallback.current;

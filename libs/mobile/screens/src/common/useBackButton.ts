@@ -16,8 +16,8 @@ export function useBackButton(onBack: () => void, isEnabled = true): void {
 }
 
 /** Handles the back button unless the lock screen or another screen is above the caller's. */
-export function useScreenBackButton(onBack: () => void): void {
+export function useScreenBackButton(onBack: () => void, isEnabled = true): void {
   const isFocused = useIsScreenFocused();
   const isCovered = useIsContentCovered();
-  useBackButton(onBack, isFocused && !isCovered);
+  useBackButton(onBack, isEnabled && isFocused && !isCovered);
 }

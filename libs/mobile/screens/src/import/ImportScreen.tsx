@@ -2,7 +2,7 @@ import type { SecretKey } from '@daykeep/core/keys';
 import { useRuntime } from '@daykeep/state/app';
 import { getImportSession, isRunActive, type ImportPlan } from '@daykeep/state/import';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useBackButton } from '../common/useBackButton';
+import { useScreenBackButton } from '../common/useBackButton';
 import type { ScreenProps } from '../navigation/RouteTable';
 import { VaultGate } from '../unlock/VaultGate';
 import { PreviewStep } from './preview/PreviewStep';
@@ -17,7 +17,8 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
   const selection = useImportFiles();
   const { loadedSource, clearSource } = selection;
   const [showsResult, setShowsResult] = useState(isRunActive(run));
-  useBackButton(clearSource, loadedSource !== null);
+  // For the vault's gate: the preview handles the button itself.
+  useScreenBackButton(clearSource, loadedSource?.source.kind === 'passwords');
 
   if (run && showsResult) {
     return (

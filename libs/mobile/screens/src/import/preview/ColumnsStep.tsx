@@ -17,7 +17,6 @@ import {
   Text,
 } from '@daykeep/ui';
 import { useState, type ReactNode } from 'react';
-import { useBackButton } from '../../common/useBackButton';
 
 const ROLE_LABELS: Record<ColumnRole, string> = {
   date: 'Date',
@@ -56,7 +55,6 @@ export function ColumnsStep({
   const [mapping, setMapping] = useState(initialMapping);
   const [editedRole, setEditedRole] = useState<ColumnRole>('date');
   const [isSheetVisible, setSheetVisible] = useState(false);
-  useBackButton(onCancel);
   const exampleRows = table.rows.slice(0, EXAMPLE_ROW_COUNT);
   const options = (table.columnNames ?? []).map((name, index) => ({
     value: index,

@@ -17,6 +17,7 @@ import {
 } from '@daykeep/ui';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useScreenBackButton } from '../../common/useBackButton';
 import { getKindStyle } from '../importKinds';
 import type { LoadedSource } from '../useImportFiles';
 import { ColumnsStep } from './ColumnsStep';
@@ -59,10 +60,12 @@ export function PreviewStep({
   const itemIndexes = useMemo(() => [...items.keys()], [items]);
   const table = source.kind === 'statement' ? source.table : null;
   const shownMapping = isUpdating ? (mapping ?? statement?.mapping) : statement?.mapping;
+  const closeColumns = (): void => setEditingColumns(false);
+  useScreenBackButton(isEditingColumns ? closeColumns : onCancel);
 
   function saveColumns(editedMapping: StatementMapping): void {
     setMapping(editedMapping);
-    setEditingColumns(false);
+    closeColumns();
   }
 
   if (table && shownMapping && isEditingColumns) {
@@ -70,7 +73,7 @@ export function PreviewStep({
       <ColumnsStep
         table={table}
         initialMapping={shownMapping}
-        onCancel={() => setEditingColumns(false)}
+        onCancel={closeColumns}
         onSave={saveColumns}
       />
     );

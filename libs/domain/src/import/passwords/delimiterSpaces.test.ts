@@ -54,6 +54,10 @@ describe('a password keeps its own spaces', () => {
   });
 });
 
+test('a spaced row needs no space before a quotation mark', async () => {
+  expect(await listCredentials(`${SPACED_HEADER}A,"a, da", one`)).toEqual(['a, da|one']);
+});
+
 test('a file of two columns that are always spaced loses the space', async () => {
   expect(await listCredentials('name, password\nA, one')).toEqual(['|one']);
 });

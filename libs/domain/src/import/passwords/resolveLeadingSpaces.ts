@@ -8,14 +8,15 @@ export interface PasswordRow extends CsvRow {
   isPasswordAmbiguous?: boolean;
 }
 
-function isFullySpaced({ cells, leadingSpaces }: SpacedCsvRow): boolean {
-  return cells.every((cell, index) => index === 0 || !cell || leadingSpaces[index] !== 'none');
+/** Some writers leave out the space before a quoted or empty cell. */
+function isFullySpaced({ cells, prefixes }: SpacedCsvRow): boolean {
+  return cells.every((cell, index) => index === 0 || !cell || prefixes[index] !== 'none');
 }
 
-function restoreSpaces({ rowNumber, cells, leadingSpaces }: SpacedCsvRow): PasswordRow {
+function restoreSpaces({ rowNumber, cells, prefixes }: SpacedCsvRow): PasswordRow {
   return {
     rowNumber,
-    cells: cells.map((cell, index) => (leadingSpaces[index] === 'ambiguous' ? ` ${cell}` : cell)),
+    cells: cells.map((cell, index) => (prefixes[index] === 'space' ? ` ${cell}` : cell)),
   };
 }
 
@@ -28,19 +29,19 @@ export function resolveLeadingSpaces(
   rows: SpacedCsvRow[],
   { passwordIndex, noteIndex }: { passwordIndex: number; noteIndex: number },
 ): PasswordRow[] {
-  const hasDelimiterSpace = ({ leadingSpaces }: SpacedCsvRow): boolean =>
-    leadingSpaces.some(
-      (space, index) =>
-        space === 'beforeQuote' ||
-        (space === 'ambiguous' && index !== passwordIndex && index !== noteIndex),
+  const hasDelimiterSpace = ({ prefixes }: SpacedCsvRow): boolean =>
+    prefixes.some(
+      (prefix, index) =>
+        prefix === 'spaceAndQuote' ||
+        (prefix === 'space' && index !== passwordIndex && index !== noteIndex),
     );
-  const isHeaderSpaced = header.leadingSpaces.some((space) => space !== 'none');
+  const isHeaderSpaced = header.prefixes.includes('space') || hasDelimiterSpace(header);
   if (!isHeaderSpaced && !rows.some(hasDelimiterSpace)) return rows.map(restoreSpaces);
   if (isFullySpaced(header) && rows.every(isFullySpaced)) return rows;
   return rows.map((row) => ({
     ...row,
     isPasswordAmbiguous:
-      row.leadingSpaces[passwordIndex] === 'ambiguous' &&
+      row.prefixes[passwordIndex] === 'space' &&
       row.cells[passwordIndex] !== '' &&
       !(isFullySpaced(row) && hasDelimiterSpace(row)),
   }));

@@ -2,8 +2,9 @@ import { createSecretKey } from '@daykeep/core/keys';
 import { findReplacedKeyRecords, recoverRecords } from '@daykeep/core/vault';
 import {
   addPasswordEntry,
+  checkPasswords,
   filterPasswordEntries,
-  loadPasswordList,
+  loadPasswordEntries,
   savePasswordEdits,
   type DecryptedEntry,
 } from '@daykeep/state/passwords';
@@ -23,8 +24,8 @@ beforeEach(async () => {
   [phone, otherPhone] = await createPhones();
 });
 
-function loadList(source = phone, key = vaultKey) {
-  return loadPasswordList(source.services.crypto, key, source.listRecords('passwordEntry'));
+function loadEntries(source = phone, key = vaultKey) {
+  return loadPasswordEntries(source.services.crypto, key, source.listRecords('passwordEntry'));
 }
 
 const getTitles = (entries: DecryptedEntry[]) => entries.map(({ content }) => content.title);
@@ -32,7 +33,7 @@ const getTitles = (entries: DecryptedEntry[]) => entries.map(({ content }) => co
 test('a password is stored exactly, spaces included', async () => {
   addPasswordEntry(phone.database, vaultKey, { title: 'Bank', password: ' a,"b"\\c ' });
 
-  expect((await loadList()).entries[0].content.password).toBe(' a,"b"\\c ');
+  expect((await loadEntries())[0].content.password).toBe(' a,"b"\\c ');
 });
 
 test('an entry without a title is refused', () => {
@@ -43,7 +44,7 @@ test('an entry without a title is refused', () => {
 
 test('saving an unchanged entry writes nothing', async () => {
   const record = addPasswordEntry(phone.database, vaultKey, { title: 'Bank', password: 'first' });
-  const [entry] = (await loadList()).entries;
+  const [entry] = await loadEntries();
 
   savePasswordEdits(phone.database, vaultKey, entry, { password: 'first', title: 'Bank' });
 
@@ -54,7 +55,7 @@ test('the list is ordered by title, whatever its case and accents', async () => 
   for (const title of ['Zoo', 'école', 'Bank 2', 'bank'])
     addPasswordEntry(phone.database, vaultKey, { title });
 
-  expect(getTitles((await loadList()).entries)).toEqual(['bank', 'Bank 2', 'école', 'Zoo']);
+  expect(getTitles(await loadEntries())).toEqual(['bank', 'Bank 2', 'école', 'Zoo']);
 });
 
 test('a search matches the username and the site, but not the password or the note', async () => {
@@ -62,7 +63,7 @@ test('a search matches the username and the site, but not the password or the no
   addPasswordEntry(phone.database, vaultKey, { title: 'B', site: 'https://north.example' });
   addPasswordEntry(phone.database, vaultKey, { title: 'C', password: 'north', note: 'north' });
 
-  expect(getTitles(filterPasswordEntries((await loadList()).entries, 'North'))).toEqual(['A', 'B']);
+  expect(getTitles(filterPasswordEntries(await loadEntries(), 'North'))).toEqual(['A', 'B']);
 });
 
 test('the check finds weak and reused passwords, and skips empty ones', async () => {
@@ -71,7 +72,7 @@ test('the check finds weak and reused passwords, and skips empty ones', async ()
     addPasswordEntry(phone.database, vaultKey, { title, password });
   }
 
-  const { weakEntries, reusedGroups } = await loadList();
+  const { weakEntries, reusedGroups } = await checkPasswords(await loadEntries());
 
   expect(getTitles(weakEntries)).toEqual(['C']);
   expect(reusedGroups.map(getTitles)).toEqual([['A', 'B']]);
@@ -85,17 +86,17 @@ describe('an entry edited on two phones', () => {
   beforeEach(async () => {
     addPasswordEntry(phone.database, vaultKey, { title: 'Bank', password: 'first' });
     await synchronizePhones();
-    savePasswordEdits(phone.database, vaultKey, (await loadList()).entries[0], {
+    savePasswordEdits(phone.database, vaultKey, (await loadEntries())[0], {
       password: 'from A',
     });
-    const [otherEntry] = (await loadList(otherPhone)).entries;
+    const [otherEntry] = await loadEntries(otherPhone);
     savePasswordEdits(otherPhone.database, vaultKey, otherEntry, { password: 'from B' });
     await synchronizePhones();
   });
 
   test('keeps both versions on both', async () => {
     for (const source of [phone, otherPhone]) {
-      const { entries } = await loadList(source);
+      const entries = await loadEntries(source);
       expect(entries.map(({ content }) => content.password).sort()).toEqual(['from A', 'from B']);
       expect(entries.filter(({ record }) => record.conflictOfId)).toHaveLength(1);
     }
@@ -126,7 +127,7 @@ test('what a replaced vault key encrypted is counted, then recovered with that k
 
   await recoverRecords(phone.database, records, { replacedKey: vaultKey, currentKey });
 
-  expect(getTitles((await loadList(phone, currentKey)).entries)).toEqual(['Earlier', 'Later']);
+  expect(getTitles(await loadEntries(phone, currentKey))).toEqual(['Earlier', 'Later']);
   expect(await readDocumentText(phone, getOnlyRecord(phone, 'document'), currentKey)).toBe(
     'the lease',
   );

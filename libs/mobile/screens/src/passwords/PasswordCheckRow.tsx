@@ -1,27 +1,37 @@
-import type { PasswordList } from '@daykeep/state/passwords';
+import type { PasswordCheck } from '@daykeep/state/passwords';
 import { IconTile, ListRow, RowGroup } from '@daykeep/ui';
+import Shield from 'lucide-react-native/icons/shield';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../navigation/hooks';
 
-export function PasswordCheckRow({ list }: { list: PasswordList }): ReactNode {
-  const navigation = useAppNavigation();
-  const weakCount = list.weakEntries.length;
-  const reusedCount = list.reusedGroups.flat().length;
-  const summary = [weakCount > 0 && `${weakCount} weak`, reusedCount > 0 && `${reusedCount} reused`]
+function describeProblems({ weakEntries, reusedGroups }: PasswordCheck): string {
+  const weakCount = weakEntries.length;
+  const reusedCount = reusedGroups.flat().length;
+  return [weakCount > 0 && `${weakCount} weak`, reusedCount > 0 && `${reusedCount} reused`]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** `check` is null while the passwords are being checked. */
+export function PasswordCheckRow({ check }: { check: PasswordCheck | null }): ReactNode {
+  const navigation = useAppNavigation();
+  const problems = check && describeProblems(check);
   return (
     <RowGroup>
       <ListRow
         title="Password check"
-        subtitle={summary || 'No weak or reused passwords'}
+        subtitle={check ? problems || 'No weak or reused passwords' : 'Checking…'}
         leading={
-          <IconTile
-            icon={summary ? ShieldAlert : ShieldCheck}
-            color={summary ? 'warning' : 'success'}
-          />
+          check ? (
+            <IconTile
+              icon={problems ? ShieldAlert : ShieldCheck}
+              color={problems ? 'warning' : 'success'}
+            />
+          ) : (
+            <IconTile icon={Shield} color="secure" />
+          )
         }
         hasChevron
         onPress={() => navigation.navigate('PasswordCheck')}

@@ -1,5 +1,5 @@
 import type { SecretKey } from '@daykeep/core/keys';
-import { usePasswordList, type DecryptedEntry, type PasswordList } from '@daykeep/state/passwords';
+import { usePasswordList, type DecryptedEntry, type PasswordCheck } from '@daykeep/state/passwords';
 import {
   EmptyState,
   Screen,
@@ -16,14 +16,16 @@ import { getEntryKey, renderPasswordRow } from './PasswordRow';
 
 export function PasswordCheckScreen(): ReactNode {
   return (
-    <VaultGate scope="passwords">{(vaultKey) => <PasswordCheck vaultKey={vaultKey} />}</VaultGate>
+    <VaultGate scope="passwords">
+      {(vaultKey) => <PasswordCheckView vaultKey={vaultKey} />}
+    </VaultGate>
   );
 }
 
 function createSections({
   weakEntries,
   reusedGroups,
-}: PasswordList): ListSection<DecryptedEntry>[] {
+}: PasswordCheck): ListSection<DecryptedEntry>[] {
   return [
     { key: 'weak', title: 'Easy to guess', tone: 'danger', items: weakEntries },
     ...reusedGroups.map((items, index) => ({
@@ -35,10 +37,10 @@ function createSections({
   ];
 }
 
-function PasswordCheck({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
+function PasswordCheckView({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
   const back = useBackAction();
-  const list = usePasswordList(vaultKey);
-  const sections = useMemo(() => (list ? createSections(list) : []), [list]);
+  const { check } = usePasswordList(vaultKey);
+  const sections = useMemo(() => (check ? createSections(check) : []), [check]);
   return (
     <Screen header={{ title: 'Password check', back }}>
       <SectionListBody
@@ -51,7 +53,7 @@ function PasswordCheck({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
           </Text>
         }
         empty={
-          list ? (
+          check ? (
             <EmptyState icon={ShieldCheck} color="success" title="No weak or reused passwords" />
           ) : (
             <SkeletonRows />

@@ -1,3 +1,4 @@
+import { getSiteHost } from '@daykeep/domain/passwords';
 import type { DecryptedEntry } from '@daykeep/state/passwords';
 import { Badge, IconButton, Inline, ListRow, Text } from '@daykeep/ui';
 import Copy from 'lucide-react-native/icons/copy';
@@ -15,8 +16,8 @@ export const renderPasswordRow = (entry: DecryptedEntry): ReactNode => (
 const PasswordRow = memo(function PasswordRow({ entry }: { entry: DecryptedEntry }): ReactNode {
   const navigation = useAppNavigation();
   const copySecret = useCopySecret();
-  const { record, content, siteHost } = entry;
-  const detail = content.username || siteHost;
+  const { record, content } = entry;
+  const detail = content.username || getSiteHost(content.site);
   return (
     <ListRow
       title={content.title}

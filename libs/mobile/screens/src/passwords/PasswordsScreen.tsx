@@ -55,14 +55,14 @@ function PasswordListView({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
   const back = useBackAction();
   const { lock } = useLock();
   const refreshProps = usePullToRefresh();
-  const list = usePasswordList(vaultKey);
+  const { entries, check } = usePasswordList(vaultKey);
   const [query, setQuery] = useState('');
   const [isMenuVisible, setMenuVisible] = useState(false);
   const sections = useMemo(
-    () => createSections(filterPasswordEntries(list?.entries ?? [], query)),
-    [list, query],
+    () => createSections(filterPasswordEntries(entries ?? [], query)),
+    [entries, query],
   );
-  const hasEntries = list !== null && list.entries.length > 0;
+  const hasEntries = entries !== null && entries.length > 0;
   const importAction = useImportAction('passwords');
 
   const emptyState = hasEntries ? (
@@ -105,10 +105,10 @@ function PasswordListView({ vaultKey }: { vaultKey: SecretKey }): ReactNode {
               <SearchField label="Search passwords" value={query} onChangeText={setQuery} />
             )}
             <ReplacedKeyBanner type="passwordEntry" />
-            {hasEntries && query === '' && <PasswordCheckRow list={list} />}
+            {hasEntries && query === '' && <PasswordCheckRow check={check} />}
           </>
         }
-        empty={list ? emptyState : <SkeletonRows />}
+        empty={entries ? emptyState : <SkeletonRows />}
       />
       <ActionSheet
         title="Passwords"

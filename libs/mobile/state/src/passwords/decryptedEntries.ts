@@ -14,11 +14,8 @@ import { memoizeByIdentity } from '../records';
 export interface DecryptedEntry {
   record: PasswordEntry;
   content: PasswordContent;
-  siteHost: string | null;
-  /** Null for an entry without a password. */
-  strength: PasswordStrength | null;
-  /** The normalized title, username and site. It also orders the list. */
-  searchText: string;
+  /** Orders the list. */
+  normalizedTitle: string;
 }
 
 // Keyed weakly by the vault key, so the plaintext is released together with the key.
@@ -33,11 +30,13 @@ export function decryptPasswordEntry(
   record: PasswordEntry,
 ): DecryptedEntry | null {
   const cache = getCache(vaultKey);
-  if (!cache.has(record)) {
+  let entry = cache.get(record);
+  if (entry === undefined) {
     const content = decryptContent(crypto, vaultKey, record);
-    cache.set(record, content && describeEntry(record, content));
+    entry = content && { record, content, normalizedTitle: normalizeSearchText(content.title) };
+    cache.set(record, entry);
   }
-  return cache.get(record) ?? null;
+  return entry;
 }
 
 function decryptContent(
@@ -52,14 +51,16 @@ function decryptContent(
   }
 }
 
-function describeEntry(record: PasswordEntry, content: PasswordContent): DecryptedEntry {
-  const { title, username, password, site } = content;
-  const siteHost = getSiteHost(site);
-  return {
-    record,
-    content,
-    siteHost,
-    strength: password ? ratePasswordStrength(password, `${title} ${username}`) : null,
-    searchText: normalizeSearchText(`${title}\n${username}\n${siteHost ?? site}`),
-  };
-}
+// The list's first frame needs neither of these. Each result is released with its entry.
+
+/** Null for an entry without a password. */
+export const getEntryStrength = memoizeByIdentity(
+  ({ content: { title, username, password } }: DecryptedEntry): PasswordStrength | null =>
+    password ? ratePasswordStrength(password, `${title} ${username}`) : null,
+);
+
+/** The normalized title, username and site. */
+export const getEntrySearchText = memoizeByIdentity(
+  ({ content: { title, username, site } }: DecryptedEntry): string =>
+    normalizeSearchText(`${title}\n${username}\n${getSiteHost(site) ?? site}`),
+);

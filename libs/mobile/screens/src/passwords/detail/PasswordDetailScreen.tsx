@@ -1,4 +1,5 @@
 import type { SecretKey } from '@daykeep/core/keys';
+import { getSiteHost } from '@daykeep/domain/passwords';
 import { useRecord, useRuntime } from '@daykeep/state/app';
 import { decryptPasswordEntry, savePasswordEdits } from '@daykeep/state/passwords';
 import { Card, HeaderButton, IconButton, Screen, ScrollBody, Section, Text } from '@daykeep/ui';
@@ -84,7 +85,7 @@ function PasswordDetail({
         <DetailHeading
           icon={<EntryIcon title={title} size={56} />}
           title={title}
-          subtitle={entry.siteHost}
+          subtitle={getSiteHost(entry.content.site)}
         />
         {entry.record.conflictOfId && (
           <ConflictCopyNotice onKeep={keepCopy} onRemove={removeEntry} />

@@ -2,6 +2,7 @@ import type { SecretKey } from '@daykeep/core/keys';
 import { formatCount } from '@daykeep/domain/text';
 import {
   countPasswordReuses,
+  getEntryStrength,
   usePasswordList,
   type DecryptedEntry,
 } from '@daykeep/state/passwords';
@@ -22,13 +23,12 @@ interface StrengthRowProps {
   vaultKey: SecretKey;
 }
 
-export function StrengthRow({
-  entry: { record, strength },
-  vaultKey,
-}: StrengthRowProps): ReactNode {
-  const list = usePasswordList(vaultKey);
+export function StrengthRow({ entry, vaultKey }: StrengthRowProps): ReactNode {
+  const { check } = usePasswordList(vaultKey);
+  const { record } = entry;
+  const strength = getEntryStrength(entry);
   if (!strength) return null;
-  const reuseCount = list && countPasswordReuses(list, record.id);
+  const reuseCount = check && countPasswordReuses(check, record.id);
   const { label, color } = STRENGTH_STYLES[strength];
   const isSafe = strength === 'strong' && !reuseCount;
   return (

@@ -1,2 +1,3 @@
+export * from './findPartitionIndex';
 export * from './groupBy';
 export * from './splitIntoBatches';

@@ -1,3 +1,5 @@
+import { findPartitionIndex } from '../collections';
+
 /** On Hermes, splicing into one array of thousands is the larger part of building an index. */
 const MAX_CHUNK_LENGTH = 256;
 
@@ -33,23 +35,11 @@ export class SortedList<Item> {
   }
 
   private findPosition(sortKey: string): { chunk: Item[]; chunkIndex: number; itemIndex: number } {
-    const isBefore = (item: Item | undefined): boolean =>
-      item !== undefined && this.getSortKey(item) > sortKey;
-    const skippedChunkCount = countLeading(this.chunks, (chunk) => isBefore(chunk.at(-1)));
+    const isNotBefore = (item: Item | undefined): boolean =>
+      item === undefined || this.getSortKey(item) <= sortKey;
+    const skippedChunkCount = findPartitionIndex(this.chunks, (chunk) => isNotBefore(chunk.at(-1)));
     const chunkIndex = Math.min(skippedChunkCount, this.chunks.length - 1);
     const chunk = this.chunks[chunkIndex] as Item[];
-    return { chunk, chunkIndex, itemIndex: countLeading(chunk, isBefore) };
+    return { chunk, chunkIndex, itemIndex: findPartitionIndex(chunk, isNotBefore) };
   }
-}
-
-/** A binary search: the values that satisfy `predicate` must come first. */
-function countLeading<Value>(values: Value[], predicate: (value: Value) => boolean): number {
-  let low = 0;
-  let high = values.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (predicate(values[middle] as Value)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }

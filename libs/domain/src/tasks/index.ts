@@ -1,5 +1,4 @@
 export * from './dueDate';
-export * from './findPartitionIndex';
 export * from './projectProgress';
 export * from './records';
 export * from './suggestProjectColor';

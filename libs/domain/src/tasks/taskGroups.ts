@@ -1,17 +1,19 @@
+import { findPartitionIndex, groupBy } from '../collections';
 import { toLocalDate } from '../dates';
 import { getDueDate, isOverdue } from './dueDate';
-import { findPartitionIndex } from './findPartitionIndex';
 import type { Task } from './records';
 
 export type DueGroup = 'overdue' | 'today' | 'upcoming' | 'noDate';
 
+/** `tasks` must be in the order of `compareOpenTasks`, where those due by `date` come first. */
+export function countTasksDueBy(tasks: readonly Task[], date: string): number {
+  return findPartitionIndex(tasks, ({ dueAt }) => !dueAt || getDueDate(dueAt) > date);
+}
+
 /** `tasks` must be in the order of `compareOpenTasks`. */
 export function groupTasksByDue(tasks: readonly Task[], today: string): Record<DueGroup, Task[]> {
   const todayIndex = findPartitionIndex(tasks, ({ dueAt }) => !dueAt || !isOverdue(dueAt, today));
-  const upcomingIndex = findPartitionIndex(
-    tasks,
-    ({ dueAt }) => !dueAt || getDueDate(dueAt) > today,
-  );
+  const upcomingIndex = countTasksDueBy(tasks, today);
   const noDateIndex = findPartitionIndex(tasks, ({ dueAt }) => !dueAt);
   return {
     overdue: tasks.slice(0, todayIndex),
@@ -23,20 +25,5 @@ export function groupTasksByDue(tasks: readonly Task[], today: string): Record<D
 
 /** Groups done tasks by the local date of completion, and keeps their order. */
 export function groupTasksByDoneDate(tasks: readonly Task[]): Map<string, Task[]> {
-  return groupTasks(tasks, ({ doneAt, createdAt }) => toLocalDate(doneAt ?? createdAt));
-}
-
-/** Keeps the order of `tasks` within each group. */
-export function groupTasks<Key>(
-  tasks: readonly Task[],
-  getKey: (task: Task) => Key,
-): Map<Key, Task[]> {
-  const tasksByKey = new Map<Key, Task[]>();
-  for (const task of tasks) {
-    const key = getKey(task);
-    const group = tasksByKey.get(key);
-    if (group) group.push(task);
-    else tasksByKey.set(key, [task]);
-  }
-  return tasksByKey;
+  return groupBy(tasks, ({ doneAt, createdAt }) => toLocalDate(doneAt ?? createdAt));
 }

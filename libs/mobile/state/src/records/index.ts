@@ -1,4 +1,4 @@
-export * from './createIncrementalSort';
+export * from './incrementalLists';
 export * from './matchRecordChanges';
 export * from './recordsSlice';
 export * from './selectors';

@@ -1,6 +1,7 @@
+import { groupBy } from '@daykeep/domain/collections';
 import {
+  compareOpenTasks,
   getProjectProgress,
-  groupTasks,
   OPEN_TASK_PARTITION,
   type Project,
   type ProjectProgress,
@@ -8,7 +9,12 @@ import {
 } from '@daykeep/domain/tasks';
 import { compareText } from '@daykeep/domain/text';
 import { createSelector } from '@reduxjs/toolkit';
-import { memoizeByIdentity, selectRecords, type RecordsState } from '../records';
+import {
+  createIncrementalGroups,
+  memoizeByIdentity,
+  selectRecords,
+  type RecordsState,
+} from '../records';
 import { selectAllOpenTasks, selectDoneTaskPartitions, selectTaskTable } from './taskSelectors';
 
 type State = { records: RecordsState };
@@ -16,7 +22,7 @@ type State = { records: RecordsState };
 const NO_TASKS: readonly Task[] = [];
 
 const groupTasksByProject = memoizeByIdentity((tasks: readonly Task[]) =>
-  groupTasks(tasks, ({ projectId }) => projectId),
+  groupBy(tasks, ({ projectId }) => projectId),
 );
 
 const selectProjectId = (_state: State, projectId: string): string => projectId;
@@ -46,24 +52,31 @@ export const selectProjectTasks = createSelector(
     Object.values(table).flatMap((tasks) => groupTasksByProject(tasks).get(projectId) ?? NO_TASKS),
 );
 
-export const selectProjectProgress = createSelector(
-  [selectTaskTable, selectProjectId],
-  (table, projectId): ProjectProgress => {
-    let doneCount = 0;
-    let totalCount = 0;
-    for (const [partition, tasks] of Object.entries(table)) {
-      const taskCount = groupTasksByProject(tasks).get(projectId)?.length ?? 0;
-      totalCount += taskCount;
-      if (partition !== OPEN_TASK_PARTITION) doneCount += taskCount;
-    }
-    return getProjectProgress(doneCount, totalCount);
-  },
+const selectOpenTasksByProjectId = createSelector(
+  [selectAllOpenTasks],
+  createIncrementalGroups(({ projectId }: Task) => projectId, compareOpenTasks),
 );
 
 /** In due order. */
-export const selectProjectOpenTasks = createSelector(
-  [selectAllOpenTasks, selectProjectId],
-  (tasks, projectId): readonly Task[] => tasks.filter((task) => task.projectId === projectId),
+export function selectProjectOpenTasks(state: State, projectId: string): readonly Task[] {
+  return selectOpenTasksByProjectId(state).get(projectId) ?? NO_TASKS;
+}
+
+const selectDoneGroupsByMonth = createSelector([selectTaskTable], (table) =>
+  Object.keys(table)
+    .filter((partition) => partition !== OPEN_TASK_PARTITION)
+    .map((month) => groupTasksByProject(table[month] ?? NO_TASKS)),
+);
+
+export const selectProjectProgress = createSelector(
+  [selectDoneGroupsByMonth, selectProjectOpenTasks, selectProjectId],
+  (doneGroupsByMonth, openTasks, projectId): ProjectProgress => {
+    const doneCount = doneGroupsByMonth.reduce(
+      (count, groups) => count + (groups.get(projectId)?.length ?? 0),
+      0,
+    );
+    return getProjectProgress(doneCount, doneCount + openTasks.length);
+  },
 );
 
 /** The most recently completed task is first. */

@@ -2,15 +2,15 @@ import { addLocalDays, parseLocalDate } from '@daykeep/domain/dates';
 import {
   compareDoneTasks,
   compareOpenTasks,
+  countTasksDueBy,
   getDueDate,
-  groupTasks,
-  groupTasksByDue,
   OPEN_TASK_PARTITION,
   type Task,
 } from '@daykeep/domain/tasks';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from '../environment';
 import {
+  createIncrementalGroups,
   createIncrementalSort,
   memoizeByIdentity,
   selectPartition,
@@ -68,8 +68,7 @@ export const selectDoneTasks = createSelector(
 /** Tasks without a due date are under the key null. */
 export const selectOpenTasksByDueDate = createSelector(
   [selectOpenTasks],
-  (tasks): ReadonlyMap<string | null, readonly Task[]> =>
-    groupTasks(tasks, ({ dueAt }) => dueAt && getDueDate(dueAt)),
+  createIncrementalGroups(({ dueAt }: Task) => dueAt && getDueDate(dueAt), compareOpenTasks),
 );
 
 /** The open tasks that are due on the local `date`. */
@@ -80,10 +79,7 @@ export function selectTasksDueOn(state: State, date: string): readonly Task[] {
 /** The open tasks that are overdue or due today. */
 export const selectTasksDueByToday = createSelector(
   [selectOpenTasks, selectToday],
-  (tasks, today): readonly Task[] => {
-    const groups = groupTasksByDue(tasks, today);
-    return groups.overdue.concat(groups.today);
-  },
+  (tasks, today): readonly Task[] => tasks.slice(0, countTasksDueBy(tasks, today)),
 );
 
 /** The tasks completed from the local `startDate` through `endDate`, most recent first. */

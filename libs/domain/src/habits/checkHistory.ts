@@ -2,10 +2,7 @@ import { getLocalMonth } from '../dates';
 import { getCalendarMonth, getDayBit, type CalendarDay } from './calendarDays';
 import type { HabitCheck } from './records';
 
-/**
- * One habit's checks: a bit mask of checked days for each local month that has any. Five years
- * are 60 numbers, so two histories can be compared on every edit.
- */
+/** One habit's checks: a bit mask of checked days for each local month that has any. */
 export type CheckHistory = Readonly<Record<string, number>>;
 
 /** `checks` all belong to one month. Returns that month's mask by habit id. */

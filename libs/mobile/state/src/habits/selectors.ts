@@ -1,6 +1,5 @@
 import { addLocalDays, getLocalMonth, getWeekdayIndex } from '@daykeep/domain/dates';
 import {
-  createMonthMasks,
   getDayBit,
   getHabitCompletion,
   isHabitDueOn,
@@ -12,34 +11,12 @@ import {
 import { compareText } from '@daykeep/domain/text';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectLocale, selectToday } from '../environment';
-import {
-  memoizeByIdentity,
-  selectPartition,
-  selectRecords,
-  selectTable,
-  type RecordsState,
-  type RecordTable,
-} from '../records';
+import { selectPartition, selectRecords, selectTable, type RecordsState } from '../records';
+import { getCheckHistory, getMonthMasks } from './checkHistories';
 
 type State = { records: RecordsState };
 
 export const TICK_GRID_WEEK_COUNT = 23;
-
-const EMPTY_HISTORY: CheckHistory = {};
-
-const getMonthMasks = memoizeByIdentity(createMonthMasks);
-
-const getCheckHistories = memoizeByIdentity((table: RecordTable<'habitCheck'>) => {
-  const historiesByHabitId = new Map<string, Record<string, number>>();
-  for (const [month, checks] of Object.entries(table)) {
-    getMonthMasks(checks).forEach((mask, habitId) => {
-      const history = historiesByHabitId.get(habitId);
-      if (history) history[month] = mask;
-      else historiesByHabitId.set(habitId, { [month]: mask });
-    });
-  }
-  return historiesByHabitId;
-});
 
 const selectSortedHabits = createSelector(
   [(state: State) => selectRecords(state, 'habit')],
@@ -59,9 +36,8 @@ export const selectArchivedHabits = createSelector([selectSortedHabits], (habits
   habits.filter(({ archived }) => archived),
 );
 
-/** A new object after any habit's check changes: compare results with `shallowEqual`. */
 export function selectCheckHistory(state: State, habitId: string): CheckHistory {
-  return getCheckHistories(selectTable(state, 'habitCheck')).get(habitId) ?? EMPTY_HISTORY;
+  return getCheckHistory(selectTable(state, 'habitCheck'), habitId);
 }
 
 export function selectIsHabitChecked(state: State, habitId: string, date: string): boolean {

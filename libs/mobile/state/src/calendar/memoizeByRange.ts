@@ -13,9 +13,11 @@ export function createDateRange(firstDate: string, lastDate: string, timeZone: s
 }
 
 /** Like `memoizeByIdentity`, with one result for each of the most recently computed ranges. */
-export function memoizeByRange<Input extends object, Result extends object>(
-  compute: (input: Input, range: DateRange) => Result,
-): (input: Input, range: DateRange) => Result {
+export function memoizeByRange<
+  Input extends object,
+  Result extends object,
+  Range extends { key: string } = DateRange,
+>(compute: (input: Input, range: Range) => Result): (input: Input, range: Range) => Result {
   const cachesByInput = new WeakMap<Input, Map<string, Result>>();
   return (input, range) => {
     const cache = cachesByInput.get(input) ?? new Map<string, Result>();

@@ -1,7 +1,6 @@
 import { forEachInSlices } from '@daykeep/core/scheduling';
 import {
   compareOccurrences,
-  getFirstOccurrence,
   overlapsDates,
   SERIES_PARTITION,
   type CalendarEvent,
@@ -12,10 +11,13 @@ import { countDaysInMonth } from '@daykeep/domain/dates';
 import { fromEpochDay, toEpochDay } from '@daykeep/domain/timeZones';
 import { memoizeByIdentity, selectTable, type RecordTable } from '../records';
 import type { CalendarState } from './CalendarState';
+import { getSingleOccurrence } from './getSingleOccurrence';
 import { createDateRange, memoizeByRange, type DateRange } from './memoizeByRange';
 import { getSeriesIndex, selectSeriesIndex } from './seriesIndex';
 
 type Events = readonly CalendarEvent[];
+
+const NO_OCCURRENCES: readonly EventOccurrence[] = [];
 
 const getLatestEndAt = memoizeByIdentity((events: Events) =>
   events.reduce((latest, { endAt }) => (endAt > latest ? endAt : latest), ''),
@@ -37,8 +39,14 @@ const listSingleOccurrences = memoizeByRange((events: Events, range) => {
   const { lower, upper } = getTextBounds(range);
   return events
     .filter(({ startAt, endAt }) => endAt >= lower && startAt < upper)
-    .map((event) => getFirstOccurrence(event, range.timeZone))
+    .map((event) => getSingleOccurrence(event, range.timeZone))
     .filter((occurrence) => overlapsDates(occurrence, range.firstDate, range.lastDate));
+});
+
+const listRepeatingOccurrences = memoizeByRange((events: Events, range) => {
+  const { seriesById, replacements } = getSeriesIndex(events);
+  const lists = [...seriesById.values()].map((series) => listSeriesOccurrences(series, range));
+  return NO_OCCURRENCES.concat(...lists, listSingleOccurrences(replacements, range));
 });
 
 function listTableOccurrences(table: RecordTable<'event'>, range: DateRange): EventOccurrence[] {
@@ -46,14 +54,12 @@ function listTableOccurrences(table: RecordTable<'event'>, range: DateRange): Ev
   const lists: EventOccurrence[][] = [];
   for (const [partition, events] of Object.entries(table)) {
     if (partition === SERIES_PARTITION) {
-      const { seriesById, replacements } = getSeriesIndex(events);
-      seriesById.forEach((series) => lists.push(listSeriesOccurrences(series, range)));
-      lists.push(listSingleOccurrences(replacements, range));
+      lists.push(listRepeatingOccurrences(events, range));
     } else if (partition < upper && getLatestEndAt(events) >= lower) {
       lists.push(listSingleOccurrences(events, range));
     }
   }
-  return lists.flat();
+  return NO_OCCURRENCES.concat(...lists);
 }
 
 const listSortedOccurrences = memoizeByRange((table: RecordTable<'event'>, range) =>

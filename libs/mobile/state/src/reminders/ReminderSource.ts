@@ -7,6 +7,7 @@ import type {
   ReminderTarget,
   ReminderWindow,
 } from '@daykeep/domain/reminders';
+import { memoizeByRange } from '../calendar/memoizeByRange';
 import type { EnvironmentState } from '../environment';
 import type { RecordsState } from '../records';
 
@@ -33,4 +34,24 @@ export async function collectReminders<Item>(
   const reminders: Reminder[] = [];
   await forEachInSlices(items, (item) => reminders.push(...createReminders(item)));
   return reminders;
+}
+
+type ReminderLister<Input> = (input: Input, reminderWindow: ReminderWindow) => Promise<Reminder[]>;
+
+/** Caches by the identity of the input, so an edit lists only the records that it replaced. */
+export function memoizeByWindow<Input extends object>(
+  listReminders: ReminderLister<Input>,
+): ReminderLister<Input> {
+  const listCachedReminders = memoizeByRange<
+    Input,
+    Promise<Reminder[]>,
+    ReminderWindow & { key: string }
+  >(listReminders);
+  return (input, { startMs, endMs, timeZone }) =>
+    listCachedReminders(input, {
+      startMs,
+      endMs,
+      timeZone,
+      key: `${startMs} ${endMs} ${timeZone}`,
+    });
 }

@@ -1,35 +1,33 @@
 import { listBillDates, type Bill } from '@daykeep/domain/bills';
 import { MINUTES_PER_UNIT } from '@daykeep/domain/calendar';
 import { toLocalDate } from '@daykeep/domain/dates';
-import { createOffsetReminders, getCandidateDates } from '@daykeep/domain/reminders';
+import {
+  createOffsetReminders,
+  getCandidateDates,
+  type ReminderTarget,
+} from '@daykeep/domain/reminders';
 import { listSettledDates, payBillOccurrence } from '../bills';
-import { selectFormatter } from '../environment';
-import { selectRecords } from '../records';
-import { collectReminders, type ReminderSource, type RemindersState } from './ReminderSource';
+import { selectFormatter, type Formatter } from '../environment';
+import { memoizeByIdentity, selectRecords } from '../records';
+import {
+  collectReminders,
+  memoizeByWindow,
+  type ReminderSource,
+  type RemindersState,
+} from './ReminderSource';
 
-function listUnsettledDates(
-  state: RemindersState,
-  bill: Bill,
-  firstDate: string,
-  lastDate: string,
-): string[] {
-  const dates = listBillDates(bill, firstDate, lastDate);
-  const settledDates = new Set(dates.length > 0 ? listSettledDates(state, bill.id) : []);
-  return dates.filter((date) => !settledDates.has(date));
+function isSettled(state: RemindersState, { sourceId, occurrenceKey }: ReminderTarget): boolean {
+  return listSettledDates(state, sourceId).includes(occurrenceKey);
 }
 
-export const billReminderSource: ReminderSource = {
-  type: 'bill',
-  recordTypes: ['bill', 'billSkip', 'transaction', 'profile'],
-
-  listReminders: (state, reminderWindow) =>
-    collectReminders(selectRecords(state, 'bill'), (bill) => {
+/** Includes settled occurrences, so that a change to a transaction leaves the cache valid. */
+const getReminderLister = memoizeByIdentity(({ formatMoney }: Formatter) =>
+  memoizeByWindow((bills: readonly Bill[], reminderWindow) =>
+    collectReminders(bills, (bill) => {
       if (bill.reminderDaysBefore === null) return [];
       const offsetMin = bill.reminderDaysBefore * MINUTES_PER_UNIT.day;
       const { firstDate, lastDate } = getCandidateDates(reminderWindow, offsetMin);
-      const showsPlusSign = bill.type === 'income';
-      const detail = selectFormatter(state).formatMoney(bill.amountCents, { showsPlusSign });
-      return listUnsettledDates(state, bill, firstDate, lastDate).flatMap((date) =>
+      return listBillDates(bill, firstDate, lastDate).flatMap((date) =>
         createOffsetReminders(
           {
             sourceType: 'bill',
@@ -38,7 +36,7 @@ export const billReminderSource: ReminderSource = {
             title: bill.title,
             date,
             time: null,
-            detail,
+            detail: formatMoney(bill.amountCents, { showsPlusSign: bill.type === 'income' }),
             isRepeating: true,
           },
           [offsetMin],
@@ -46,10 +44,27 @@ export const billReminderSource: ReminderSource = {
         ),
       );
     }),
+  ),
+);
 
-  isPending(state, { sourceId, occurrenceKey: date }) {
+export const billReminderSource: ReminderSource = {
+  type: 'bill',
+  recordTypes: ['bill', 'billSkip', 'transaction', 'profile'],
+
+  async listReminders(state, reminderWindow) {
+    const listBillReminders = getReminderLister(selectFormatter(state));
+    const reminders = await listBillReminders(selectRecords(state, 'bill'), reminderWindow);
+    return collectReminders(reminders, (reminder) =>
+      isSettled(state, reminder) ? [] : [reminder],
+    );
+  },
+
+  isPending(state, target) {
+    const { sourceId, occurrenceKey: date } = target;
     const bill = selectRecords(state, 'bill').find(({ id }) => id === sourceId);
-    return bill !== undefined && listUnsettledDates(state, bill, date, date).length > 0;
+    return (
+      bill !== undefined && listBillDates(bill, date, date).length > 0 && !isSettled(state, target)
+    );
   },
 
   complete(records, { sourceId, occurrenceKey: date }, now) {

@@ -1,26 +1,28 @@
 import {
-  getFirstOccurrence,
   getOccurrenceStartAt,
   MINUTES_PER_UNIT,
-  SERIES_PARTITION,
   type CalendarEvent,
   type EventSeries,
 } from '@daykeep/domain/calendar';
+import { getLocalMonth } from '@daykeep/domain/dates';
 import { createEventReminders, getCandidateDates } from '@daykeep/domain/reminders';
 import { createSelector } from '@reduxjs/toolkit';
-import { getSeriesIndex } from '../calendar';
+import { getSingleOccurrence } from '../calendar/getSingleOccurrence';
 import { createDateRange, memoizeByRange } from '../calendar/memoizeByRange';
+import { selectSeriesIndex, type SeriesIndex } from '../calendar/seriesIndex';
 import { selectLocale } from '../environment';
-import { memoizeByIdentity, selectPartition, selectTable } from '../records';
-import { collectReminders, type ReminderSource, type RemindersState } from './ReminderSource';
+import { memoizeByIdentity, selectTable } from '../records';
+import {
+  collectReminders,
+  memoizeByWindow,
+  type ReminderSource,
+  type RemindersState,
+} from './ReminderSource';
 
-const listEventsWithReminders = memoizeByIdentity((events: readonly CalendarEvent[]) =>
+type Events = readonly CalendarEvent[];
+
+const listEventsWithReminders = memoizeByIdentity((events: Events) =>
   events.filter(({ reminderOffsetsMin }) => reminderOffsetsMin.length > 0),
-);
-
-const listSeriesOccurrences = memoizeByRange(
-  (series: EventSeries, { firstDate, lastDate, timeZone }) =>
-    series.listOccurrences(firstDate, lastDate, timeZone),
 );
 
 const selectEventsWithReminders = createSelector(
@@ -28,51 +30,65 @@ const selectEventsWithReminders = createSelector(
   (table) => Object.values(table).flatMap(listEventsWithReminders),
 );
 
-function selectSeriesById(state: RemindersState): ReadonlyMap<string, EventSeries> {
-  return getSeriesIndex(selectPartition(state, 'event', SERIES_PARTITION)).seriesById;
-}
+const listSingleEventReminders = memoizeByWindow((events: Events, reminderWindow) => {
+  const { firstDate, lastDate } = getCandidateDates(reminderWindow, MINUTES_PER_UNIT.week);
+  return collectReminders(listEventsWithReminders(events), (event) => {
+    const startDate = event.startAt.slice(0, 10);
+    if (startDate < firstDate || startDate > lastDate) return [];
+    return createEventReminders(
+      getSingleOccurrence(event, reminderWindow.timeZone),
+      reminderWindow,
+    );
+  });
+});
+
+const listSeriesOccurrences = memoizeByRange(
+  (series: EventSeries, { firstDate, lastDate, timeZone }) =>
+    series.listOccurrences(firstDate, lastDate, timeZone),
+);
+
+const listSeriesReminders = memoizeByWindow(({ seriesById }: SeriesIndex, reminderWindow) =>
+  collectReminders([...seriesById.values()], (series) => {
+    const { reminderOffsetsMin } = series.event;
+    if (reminderOffsetsMin.length === 0) return [];
+    const { firstDate, lastDate } = getCandidateDates(
+      reminderWindow,
+      Math.max(...reminderOffsetsMin),
+    );
+    const range = createDateRange(firstDate, lastDate, reminderWindow.timeZone);
+    return listSeriesOccurrences(series, range).flatMap((occurrence) =>
+      createEventReminders(occurrence, reminderWindow),
+    );
+  }),
+);
 
 export const eventReminderSource: ReminderSource = {
   type: 'event',
   recordTypes: ['event'],
 
-  listReminders(state, reminderWindow) {
-    const { timeZone } = reminderWindow;
-    const seriesById = selectSeriesById(state);
-    const singleEventDates = getCandidateDates(reminderWindow, MINUTES_PER_UNIT.week);
-    const events = Object.entries(selectTable(state, 'event'))
-      .filter(
-        ([partition]) =>
-          partition === SERIES_PARTITION ||
-          (partition >= singleEventDates.firstDate.slice(0, 7) &&
-            partition <= singleEventDates.lastDate),
-      )
-      .flatMap(([, partitionEvents]) => listEventsWithReminders(partitionEvents));
-    return collectReminders(events, (event) => {
-      const series = seriesById.get(event.id);
-      if (series) {
-        const maxOffsetMin = Math.max(...event.reminderOffsetsMin);
-        const { firstDate, lastDate } = getCandidateDates(reminderWindow, maxOffsetMin);
-        return listSeriesOccurrences(
-          series,
-          createDateRange(firstDate, lastDate, timeZone),
-        ).flatMap((occurrence) => createEventReminders(occurrence, reminderWindow));
-      }
-      const startDate = event.startAt.slice(0, 10);
-      if (startDate < singleEventDates.firstDate || startDate > singleEventDates.lastDate)
-        return [];
-      return createEventReminders(getFirstOccurrence(event, timeZone), reminderWindow);
-    });
+  async listReminders(state, reminderWindow) {
+    const seriesIndex = selectSeriesIndex(state);
+    const { firstDate, lastDate } = getCandidateDates(reminderWindow, MINUTES_PER_UNIT.week);
+    const firstMonth = getLocalMonth(firstDate);
+    const table = selectTable(state, 'event');
+    const monthPartitions = Object.keys(table)
+      .filter((month) => month >= firstMonth && month <= lastDate)
+      .map((month) => table[month] ?? []);
+    let reminders = await listSeriesReminders(seriesIndex, reminderWindow);
+    for (const events of [seriesIndex.replacements, ...monthPartitions]) {
+      reminders = reminders.concat(await listSingleEventReminders(events, reminderWindow));
+    }
+    return reminders;
   },
 
   isPending(state, { sourceId, occurrenceKey }) {
     const { timeZone } = selectLocale(state);
     const event = selectEventsWithReminders(state).find(({ id }) => id === sourceId);
     if (!event) return false;
-    const series = selectSeriesById(state).get(sourceId);
+    const series = selectSeriesIndex(state).seriesById.get(sourceId);
     const occurrence = series
       ? series.findOccurrence(occurrenceKey, timeZone)
-      : getFirstOccurrence(event, timeZone);
+      : getSingleOccurrence(event, timeZone);
     return occurrence !== null && getOccurrenceStartAt(occurrence) === occurrenceKey;
   },
 };

@@ -7,18 +7,30 @@ import { REMINDER_SOURCES } from './reminderSources';
 /** The search widens step by step, so a full calendar is expanded for only a few days. */
 const SEARCH_DAY_COUNTS = [2, 8, 24, 64, 160, 400, 800];
 
+function getDayStartMs(timeMs: number): number {
+  return Math.floor(timeMs / DAY_MS) * DAY_MS;
+}
+
 /** The reminders that fire after `startMs`, up to and including `endMs`, earliest first. */
 export async function listReminders(
   state: RemindersState,
   startMs: number,
   endMs: number,
 ): Promise<Reminder[]> {
-  const reminderWindow = { startMs, endMs, timeZone: selectLocale(state).timeZone };
+  // The sources cache by window, and whole UTC days stay the same from one edit to the next.
+  const reminderWindow = {
+    startMs: getDayStartMs(startMs),
+    endMs: Math.ceil(endMs / DAY_MS) * DAY_MS,
+    timeZone: selectLocale(state).timeZone,
+  };
   const remindersBySource: Reminder[][] = [];
   for (const source of REMINDER_SOURCES) {
     remindersBySource.push(await source.listReminders(state, reminderWindow));
   }
-  return remindersBySource.flat().sort(compareReminders);
+  return remindersBySource
+    .flat()
+    .filter(({ fireAt }) => fireAt > startMs && fireAt <= endMs)
+    .sort(compareReminders);
 }
 
 /** The first `maxCount` reminders after `now`, within the last of `SEARCH_DAY_COUNTS`. */
@@ -31,7 +43,7 @@ export async function listUpcomingReminders(
   let startMs = now;
   for (const dayCount of SEARCH_DAY_COUNTS) {
     if (reminders.length >= maxCount) break;
-    const endMs = now + dayCount * DAY_MS;
+    const endMs = getDayStartMs(now) + dayCount * DAY_MS;
     reminders = reminders.concat(await listReminders(state, startMs, endMs));
     startMs = endMs;
   }

@@ -1,5 +1,6 @@
 import { getRecencyKey, SearchIndex, SortedList } from '../search';
 import { compareText, splitSearchTerms } from '../text';
+import { groupNotes, type NoteGroups } from './noteGroups';
 import { NoteLookup } from './NoteLookup';
 import type { Note } from './records';
 import { getTagKey, type TagCount } from './tags';
@@ -8,6 +9,8 @@ import { findWikiLinks, getTitleKey } from './wikiLinks';
 /** Finds notes by recency, title, link, tag and conflict. An edit updates only its own entries. */
 export class NoteCatalog {
   private readonly recentNotes = new SortedList<Note>(getRecencyKey);
+  private readonly pinnedNotes = new SortedList<Note>(getRecencyKey);
+  private readonly unpinnedNotes = new SortedList<Note>(getRecencyKey);
   private readonly titles = new SearchIndex<Note>({
     getTitle: ({ title }) => title,
     getSortKey: getRecencyKey,
@@ -30,17 +33,25 @@ export class NoteCatalog {
 
   add(note: Note): void {
     this.recentNotes.add(note);
+    (note.pinned ? this.pinnedNotes : this.unpinnedNotes).add(note);
     this.indexes.forEach((index) => index.add(note));
   }
 
   remove(note: Note): void {
     this.recentNotes.remove(getRecencyKey(note));
+    (note.pinned ? this.pinnedNotes : this.unpinnedNotes).remove(getRecencyKey(note));
     this.indexes.forEach((index) => index.remove(note));
   }
 
   /** The most recently edited come first. */
   listNotes(): readonly Note[] {
     return this.recentNotes.items;
+  }
+
+  /** `groupNotes` of every note. It visits each note only while there is a conflict. */
+  listGroups(): NoteGroups {
+    if (this.copiesByOriginalId.notesByKey.size > 0) return groupNotes(this.listNotes());
+    return { conflicted: [], pinned: this.pinnedNotes.items, others: this.unpinnedNotes.items };
   }
 
   /** Of several notes with `title`, a link leads to the oldest that is not a conflict copy. */

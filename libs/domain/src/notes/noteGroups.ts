@@ -3,9 +3,9 @@ import type { Note } from './records';
 
 export interface NoteGroups {
   /** Each note that has conflict copies, followed by them, and the copies of deleted notes. */
-  conflicted: Note[];
-  pinned: Note[];
-  others: Note[];
+  conflicted: readonly Note[];
+  pinned: readonly Note[];
+  others: readonly Note[];
 }
 
 /** Keeps the order of `notes` within each group. */

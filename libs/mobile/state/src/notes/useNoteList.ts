@@ -42,6 +42,7 @@ export function useNoteList({ terms, tag, isSearchActive }: NoteFilter): NoteLis
   const list = useMemo(() => {
     const filterByTag = (notes: readonly Note[]): readonly Note[] =>
       tag === null ? notes : notes.filter((note) => hasTag(note.tags, tag));
+    if (!hasTerms && tag === null) return { groups: catalog && catalog.index.listGroups() };
     if (!hasTerms) return { groups: catalog && groupNotes(filterByTag(catalog.index.listNotes())) };
     if (!search) return { groups: null };
 

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,28 +7,17 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { RowGroup } from '../lists/RowGroup';
-import { Inline, Stack } from '../primitives/Stack';
-import { radii, sizes } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
+import { Stack } from '../primitives/Stack';
+import { createStyles } from '../theme/createStyles';
 
-interface SkeletonProps {
-  width?: DimensionValue;
-  height?: number;
-}
-
-export function Skeleton({ width = '100%', height = 14 }: SkeletonProps): ReactNode {
-  const { colors } = useTheme();
+function usePulseStyle(): ReturnType<typeof useAnimatedStyle<ViewStyle>> {
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return (
-    <Animated.View
-      style={[
-        { width, height, borderRadius: radii.checkbox, backgroundColor: colors.track },
-        pulseStyle,
-      ]}
-    />
-  );
+  return useAnimatedStyle<ViewStyle>(() => ({ opacity: opacity.get() }));
+}
+
+export function Skeleton({ height }: { height: number }): ReactNode {
+  return <Animated.View style={[useStyles().block, { height }, usePulseStyle()]} />;
 }
 
 export function SkeletonRows({
@@ -38,21 +27,35 @@ export function SkeletonRows({
   rowCount?: number;
   label?: string;
 }): ReactNode {
+  const styles = useStyles();
+  const pulseStyle = usePulseStyle();
   return (
     <View accessible role="progressbar" aria-label={label}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
-          <Inline key={index} gap="md" style={styles.row}>
-            <Skeleton width={sizes.tile} height={sizes.tile} />
+          <Animated.View key={index} style={[styles.row, pulseStyle]}>
+            <View style={[styles.block, styles.tile]} />
             <Stack gap="sm" flex={1}>
-              <Skeleton width="60%" />
-              <Skeleton width="35%" height={10} />
+              <View style={[styles.block, styles.title]} />
+              <View style={[styles.block, styles.subtitle]} />
             </Stack>
-          </Inline>
+          </Animated.View>
         ))}
       </RowGroup>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { height: sizes.row, paddingHorizontal: 14 } });
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    height: sizes.row,
+    paddingHorizontal: 14,
+  },
+  block: { width: '100%', borderRadius: radii.checkbox, backgroundColor: colors.track },
+  tile: { width: sizes.tile, height: sizes.tile },
+  title: { width: '60%', height: 14 },
+  subtitle: { width: '35%', height: 10 },
+}));

@@ -23,6 +23,9 @@ import { useAppNavigation, useBackAction } from '../navigation/hooks';
 import { HabitCard } from './HabitCard';
 import { HabitsEmptyRow } from './HabitsEmptyRow';
 
+const getHabitId = ({ id }: Habit): string => id;
+const renderHabit = (habit: Habit): ReactNode => <HabitCard habit={habit} />;
+
 export function GoalsAndHabitsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const back = useBackAction();
@@ -38,8 +41,8 @@ export function GoalsAndHabitsScreen(): ReactNode {
       <ListBody
         {...refreshProps}
         items={habits}
-        getKey={(habit) => habit.id}
-        renderItem={(habit) => <HabitCard habit={habit} />}
+        getKey={getHabitId}
+        renderItem={renderHabit}
         header={
           <>
             <GoalsSection />

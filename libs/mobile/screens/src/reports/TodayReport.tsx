@@ -31,6 +31,7 @@ import { openTab, useAppNavigation } from '../navigation/hooks';
 import { TaskRow } from '../tasks/TaskRow';
 
 const getTaskId = ({ id }: Task): string => id;
+const renderTask = (task: Task): ReactNode => <TaskRow task={task} />;
 
 export function TodayReport({ tabs }: { tabs: ReactNode }): ReactNode {
   const navigation = useAppNavigation();
@@ -48,7 +49,7 @@ export function TodayReport({ tabs }: { tabs: ReactNode }): ReactNode {
     <SectionListBody
       sections={sections}
       getKey={getTaskId}
-      renderItem={(task) => <TaskRow task={task} />}
+      renderItem={renderTask}
       header={
         <>
           {tabs}

@@ -1,4 +1,5 @@
 import type { SearchableType } from '@daykeep/domain/search';
+import { splitSearchTerms } from '@daykeep/domain/text';
 import { useSearchResults, type SearchGroup, type SearchResult } from '@daykeep/state/search';
 import {
   EmptyState,
@@ -17,13 +18,15 @@ import { TransactionRow } from '../finance/transactions/TransactionRow';
 import { useBackAction } from '../navigation/hooks';
 import { RESULT_KINDS } from './resultKinds';
 import { SearchResultRow } from './SearchResultRow';
-import { useSearchQuery } from './useSearchQuery';
 
 const getResultKey = ({ record }: SearchResult): string => record.id;
 
 export function SearchScreen(): ReactNode {
   const back = useBackAction();
-  const { input, setInput, query, terms } = useSearchQuery();
+  const [input, setInput] = useState('');
+  // Not deferred: the groups are short, and a deferred render would yield to each slice of indexing.
+  const query = input.trim();
+  const terms = useMemo(() => splitSearchTerms(query), [query]);
   // "Show all" holds for one query: the next keystroke returns to the short groups.
   const [expansion, setExpansion] = useState<{ query: string; type: SearchableType } | null>(null);
   const expandedType = expansion?.query === query ? expansion.type : null;

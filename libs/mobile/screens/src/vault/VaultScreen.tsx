@@ -22,6 +22,7 @@ import { UploadFailureBanner } from './UploadFailureBanner';
 import { useFolderSheet } from './useFolderSheet';
 
 const getDocumentKey = (document: VaultDocument): string => document.id;
+const renderDocument = (document: VaultDocument): ReactNode => <DocumentRow document={document} />;
 
 export function VaultScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -70,7 +71,7 @@ export function VaultScreen(): ReactNode {
         {...refreshProps}
         sections={sections}
         getKey={getDocumentKey}
-        renderItem={(document) => <DocumentRow document={document} />}
+        renderItem={renderDocument}
         header={
           <>
             {(documents.length > 0 || query !== '') && (

@@ -20,9 +20,9 @@ import { NoMatchesState } from '../../common/NoMatchesState';
 import { usePullToRefresh } from '../../common/usePullToRefresh';
 import { useAppNavigation, useBackAction } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/RouteTable';
-import { useSearchQuery } from '../../search/useSearchQuery';
 import { NoteRow } from './NoteRow';
 import { TagFilter } from './TagFilter';
+import { useSearchQuery } from './useSearchQuery';
 
 const getNoteKey = ({ id }: Note): string => id;
 

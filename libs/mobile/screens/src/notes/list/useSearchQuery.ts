@@ -6,7 +6,6 @@ interface SearchQuery {
   input: string;
   setInput(input: string): void;
   /** Lags behind `input` while results render, so that typing never waits for them. */
-  query: string;
   terms: string[];
 }
 
@@ -14,5 +13,5 @@ export function useSearchQuery(): SearchQuery {
   const [input, setInput] = useState('');
   const query = useDeferredValue(input).trim();
   const terms = useMemo(() => splitSearchTerms(query), [query]);
-  return { input, setInput, query, terms };
+  return { input, setInput, terms };
 }

@@ -143,3 +143,16 @@ test('a failed save says so and keeps the amount', async ({ createDevice }) => {
   await expect(device.page.getByText(/^Couldn’t save/)).toBeVisible();
   await expect(getField(device.page, 'Amount')).toHaveValue('12');
 });
+
+test('a small phone shows the account, date and note above the keypad', async ({
+  createDevice,
+}) => {
+  const viewport = { width: 320, height: 693 };
+  const { page } = await startFinance(createDevice, { includeRecords: true, viewport });
+
+  await startTransaction(page, '42.80', 'Groceries');
+
+  for (const name of ['Account Everyday', 'Date Today', 'Note None']) {
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 0.95 });
+  }
+});

@@ -1,9 +1,9 @@
 import { useFormatter, useToday } from '@daykeep/state/app';
-import { Icon, IconButton, ListRow } from '@daykeep/ui';
+import { Icon, IconButton, ListRow, type ListRowProps } from '@daykeep/ui';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { DateTimePrompt } from './DateTimePrompt';
 
@@ -17,6 +17,8 @@ interface DateTimeRowProps {
   onChange: (value: string) => void;
   /** Makes the value optional. */
   onClear?: () => void;
+  /** Draws the row in place of `ListRow`. */
+  Row?: ComponentType<ListRowProps>;
 }
 
 /** An editor's row for a date or a time. */
@@ -26,6 +28,7 @@ export function DateTimeRow({
   value,
   onChange,
   onClear,
+  Row = ListRow,
 }: DateTimeRowProps): ReactNode {
   const today = useToday();
   const { formatRelativeDate, formatTime } = useFormatter();
@@ -48,7 +51,7 @@ export function DateTimeRow({
 
   return (
     <>
-      <ListRow
+      <Row
         title={title}
         leading={<Icon icon={isDate ? Calendar : Clock} color="textMuted" />}
         value={valueText ?? 'None'}

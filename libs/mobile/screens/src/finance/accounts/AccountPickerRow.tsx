@@ -1,9 +1,16 @@
 import { useAppSelector, useFormatter, useRecord, useRecordRepository } from '@daykeep/state/app';
 import { selectAccountBalances } from '@daykeep/state/finance';
-import { Icon, IconTile, ListRow, OptionSheet, type IconComponent } from '@daykeep/ui';
+import {
+  Icon,
+  IconTile,
+  ListRow,
+  OptionSheet,
+  type IconComponent,
+  type ListRowProps,
+} from '@daykeep/ui';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { CreationSheet } from '../parts/CreationSheet';
 import { AccountFields, useAccountForm } from './AccountFields';
@@ -16,6 +23,8 @@ interface AccountPickerRowProps {
   icon?: IconComponent;
   accountId: string | null;
   onChange: (accountId: string) => void;
+  /** Draws the row in place of `ListRow`. */
+  Row?: ComponentType<ListRowProps>;
 }
 
 /** An editor's row that chooses an open account or creates one. */
@@ -24,6 +33,7 @@ export function AccountPickerRow({
   icon = Landmark,
   accountId,
   onChange,
+  Row = ListRow,
 }: AccountPickerRowProps): ReactNode {
   const records = useRecordRepository();
   const { formatMoney } = useFormatter();
@@ -48,7 +58,7 @@ export function AccountPickerRow({
 
   return (
     <>
-      <ListRow
+      <Row
         title={title}
         leading={<Icon icon={icon} color="textMuted" />}
         value={accountId ? (selectedAccount?.name ?? DELETED_ACCOUNT_LABEL) : placeholder}

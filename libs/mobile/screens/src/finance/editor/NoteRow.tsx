@@ -6,16 +6,22 @@ import {
   getSuggestedValues,
   selectSearchContext,
 } from '@daykeep/state/finance';
-import { Button, Icon, ListRow, RowGroup, Section, Sheet } from '@daykeep/ui';
+import { Button, Icon, ListRow, RowGroup, Section, Sheet, type ListRowProps } from '@daykeep/ui';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import { FormTextField } from '../../common/FormTextField';
 import { CategoryIcon } from '../parts/CategoryIcon';
 import { changeFormValues, type TransactionForm } from './useTransactionForm';
 
-export function NoteRow({ form, isNew }: { form: TransactionForm; isNew: boolean }): ReactNode {
+interface NoteRowProps {
+  form: TransactionForm;
+  isNew: boolean;
+  Row: ComponentType<ListRowProps>;
+}
+
+export function NoteRow({ form, isNew, Row }: NoteRowProps): ReactNode {
   const { store } = useRuntime();
   const note = useWatch({ control: form.control, name: 'note' });
   const [isSheetVisible, setSheetVisible] = useState(false);
@@ -46,7 +52,7 @@ export function NoteRow({ form, isNew }: { form: TransactionForm; isNew: boolean
 
   return (
     <>
-      <ListRow
+      <Row
         title="Note"
         leading={<Icon icon={TextAlignStart} color="textMuted" />}
         value={note.trim() || 'None'}

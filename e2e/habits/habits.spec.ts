@@ -66,3 +66,16 @@ test('a tick that cannot be saved says so and stays unticked', async ({ createDe
   await expect(device.page.getByText('Couldn’t save.')).toBeVisible();
   await expect(checkbox).not.toBeChecked();
 });
+
+test('a day keeps its touch target where seven do not fit across the screen', async ({
+  createDevice,
+}) => {
+  const viewport = { width: 300, height: 693 };
+  const device = await startApp(createDevice, { includeRecords: true, viewport });
+  await openFromMore(device, 'Goals & Habits');
+
+  await device.page.getByRole('button', { name: /^Read, 12-day streak/ }).click();
+
+  const box = await device.page.getByRole('checkbox', { name: 'Monday, January 11' }).boundingBox();
+  expect(box?.width).toBeGreaterThanOrEqual(44);
+});

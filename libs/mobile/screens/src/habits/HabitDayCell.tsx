@@ -1,10 +1,7 @@
 import { useFormatter } from '@daykeep/state/app';
 import { applyOpacity, createStyles, Text, Touchable, useTheme, type ColorName } from '@daykeep/ui';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-
-/** Just under a seventh, so that rounding never wraps the last column. */
-export const COLUMN_WIDTH_PERCENT = 14.28;
+import { View, type DimensionValue } from 'react-native';
 
 interface HabitDayCellProps {
   date: string;
@@ -12,6 +9,9 @@ interface HabitDayCellProps {
   color: ColorName;
   isDue: boolean;
   isChecked: boolean;
+  width: DimensionValue;
+  /** Names the weekday where no column header does. */
+  hasWeekday: boolean;
   onChange: (date: string, isChecked: boolean) => void;
 }
 
@@ -21,6 +21,8 @@ export const HabitDayCell = memo(function HabitDayCell({
   color,
   isDue,
   isChecked,
+  width,
+  hasWeekday,
   onChange,
 }: HabitDayCellProps): ReactNode {
   const styles = useStyles();
@@ -40,37 +42,40 @@ export const HabitDayCell = memo(function HabitDayCell({
       aria-checked={isChecked}
       isDisabled={isFuture && !isChecked}
       onPress={() => onChange(date, !isChecked)}
-      style={styles.cell}
+      style={[styles.cell, { width }]}
     >
-      <View style={[styles.ring, date === today && { borderColor: colors.text }]}>
-        <View style={[styles.face, isDue && !isFuture && styles.due, isChecked && checkedStyle]}>
-          <Text
-            variant="small"
-            weight={isChecked ? 'bold' : 'regular'}
-            maxFontSizeMultiplier={1.3}
-            isTabular
-          >
-            {Number(date.slice(8))}
-          </Text>
-        </View>
+      {hasWeekday && (
+        <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.weekday}>
+          {formatDate(date, 'weekdayInitial')}
+        </Text>
+      )}
+      <View style={[styles.face, isDue && !isFuture && styles.due, isChecked && checkedStyle]}>
+        {date === today && <View style={[styles.ring, isChecked && styles.checkedRing]} />}
+        <Text
+          variant="small"
+          weight={isChecked ? 'bold' : 'regular'}
+          maxFontSizeMultiplier={1.3}
+          isTabular
+        >
+          {Number(date.slice(8))}
+        </Text>
       </View>
     </Touchable>
   );
 });
 
-const useStyles = createStyles(({ colors, radii }) => ({
-  cell: {
-    width: `${COLUMN_WIDTH_PERCENT}%`,
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  cell: { minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  weekday: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   ring: {
-    padding: 1.5,
+    position: 'absolute',
+    inset: -3,
     borderWidth: 1.5,
     borderRadius: radii.chip + 3,
-    borderColor: 'transparent',
+    borderColor: colors.text,
   },
+  // Clears the checked face's border, from whose inner edge the inset is measured.
+  checkedRing: { inset: -5 },
   face: {
     width: 34,
     height: 34,

@@ -33,10 +33,10 @@ test('a category opens its transactions', async ({ createDevice }) => {
   await expect(page.getByText('$215.00 spent')).toBeVisible();
 });
 
-test('a month’s bars open its income and spending', async ({ createDevice }) => {
+test('the current month opens its income and spending', async ({ createDevice }) => {
   const page = await openInsights(createDevice);
 
-  await getButton(page, 'January 2027: income $3,200.00, spending $515.80').click();
+  await getButton(page, 'January 2027, Income $3,200.00, Spending $515.80').click();
 
   await expect(page.getByText('$515.80 spent · $3,200.00 income')).toBeVisible();
 });
@@ -44,7 +44,16 @@ test('a month’s bars open its income and spending', async ({ createDevice }) =
 test('a month of net worth opens all its transactions', async ({ createDevice }) => {
   const page = await openInsights(createDevice);
 
-  await getButton(page, /^December 2026: net worth/).click();
+  await getButton(page, 'Show December 2026').last().click();
+  await getButton(page, /^December 2026, Net worth/).click();
 
   await expect(page.getByText('12 transactions')).toBeVisible();
+});
+
+test('a tap on a chart selects the month under it', async ({ createDevice }) => {
+  const page = await openInsights(createDevice);
+
+  await page.getByRole('img', { name: /^Over 12 months/ }).click({ position: { x: 40, y: 60 } });
+
+  await expect(getButton(page, /^March 2026, Income/)).toBeVisible();
 });

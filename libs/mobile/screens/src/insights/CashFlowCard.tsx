@@ -50,9 +50,10 @@ export function CashFlowCard({ trend }: { trend: MonthTrend[] }): ReactNode {
               trend={trend}
               summary={summary}
               kinds={['income', 'expense', 'refund']}
-              describeMonth={(point) =>
-                `income ${formatMoney(point.incomeCents)}, spending ${formatMoney(point.spendingCents)}`
-              }
+              describeMonth={(point) => [
+                `Income ${formatMoney(point.incomeCents)}`,
+                `Spending ${formatMoney(point.spendingCents)}`,
+              ]}
               renderChart={(axisProps, columnWidth) => {
                 const barWidth = columnWidth * BAR_WIDTH_FRACTION;
                 const monthGap = columnWidth - 2 * barWidth - BAR_GAP;

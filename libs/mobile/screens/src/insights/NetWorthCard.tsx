@@ -38,7 +38,7 @@ export function NetWorthCard({ trend }: { trend: MonthTrend[] }): ReactNode {
           <TrendPlot
             trend={trend}
             summary={summary}
-            describeMonth={({ netWorthCents }) => `net worth ${formatMoney(netWorthCents)}`}
+            describeMonth={({ netWorthCents }) => [`Net worth ${formatMoney(netWorthCents)}`]}
             renderChart={(axisProps, columnWidth) => (
               <LineChart
                 {...axisProps}

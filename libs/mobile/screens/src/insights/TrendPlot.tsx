@@ -1,10 +1,10 @@
-import { getMonthRange, type TransactionKind } from '@daykeep/domain/finance';
+import { type TransactionKind } from '@daykeep/domain/finance';
 import type { MonthTrend } from '@daykeep/domain/insights';
 import { useFormatter } from '@daykeep/state/app';
-import { createStyles, Text, Touchable, useTheme } from '@daykeep/ui';
+import { createStyles, Text, useTheme } from '@daykeep/ui';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../navigation/hooks';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { MonthReadout } from './MonthReadout';
 
 const PLOT_HEIGHT = 120;
 /** gifted-charts draws its plot this far below its own top edge. */
@@ -32,12 +32,15 @@ interface TrendPlotProps {
   kinds?: TransactionKind[];
   /** The whole chart, for screen readers. */
   summary: string;
-  /** The month's values, for screen readers. */
-  describeMonth: (point: MonthTrend) => string;
+  /** One line for each of the month's values. */
+  describeMonth: (point: MonthTrend) => string[];
   renderChart: (axisProps: AxisProps, columnWidth: number) => ReactNode;
 }
 
-/** A chart under one button per month, which opens that month's transactions. */
+/**
+ * A chart and its selected month. Twelve columns are each too narrow for a touch target, so the
+ * plot is one surface that selects the month under a tap, and the readout's buttons correct a miss.
+ */
 export function TrendPlot({
   trend,
   kinds,
@@ -45,11 +48,14 @@ export function TrendPlot({
   describeMonth,
   renderChart,
 }: TrendPlotProps): ReactNode {
-  const navigation = useAppNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const [width, setWidth] = useState(0);
+  const lastIndex = trend.length - 1;
+  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  const selectedPoint = trend[selectedIndex];
+  const columnWidth = width / trend.length;
   const axisProps = {
     width,
     height: PLOT_HEIGHT,
@@ -65,24 +71,21 @@ export function TrendPlot({
     rulesType: 'solid',
   };
 
-  function renderColumn(point: MonthTrend): ReactNode {
-    const title = formatDate(point.month, 'monthYear');
-    const filter = { ...getMonthRange(point.month), kinds };
-    return (
-      <Touchable
-        key={point.month}
-        aria-label={`${title}: ${describeMonth(point)}`}
-        onPress={() => navigation.navigate('TransactionList', { title, filter })}
-        style={styles.column}
-        pressedStyle={styles.pressedColumn}
-      />
-    );
+  function selectIndex(index: number): void {
+    setSelectedIndex(Math.max(0, Math.min(index, lastIndex)));
+  }
+
+  function selectTappedMonth({ nativeEvent }: GestureResponderEvent): void {
+    selectIndex(Math.floor(nativeEvent.locationX / columnWidth));
   }
 
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View accessible role="img" aria-label={summary}>
-        <View style={styles.plot}>{width > 0 && renderChart(axisProps, width / trend.length)}</View>
+        <View
+          style={[styles.selection, { left: selectedIndex * columnWidth, width: columnWidth }]}
+        />
+        <View style={styles.plot}>{width > 0 && renderChart(axisProps, columnWidth)}</View>
         <View style={styles.columns}>
           {trend.map(({ month }, index) => (
             <View key={month} style={styles.column}>
@@ -100,8 +103,22 @@ export function TrendPlot({
             </View>
           ))}
         </View>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={selectTappedMonth}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
-      <View style={[StyleSheet.absoluteFill, styles.columns]}>{trend.map(renderColumn)}</View>
+      {selectedPoint && (
+        <MonthReadout
+          month={selectedPoint.month}
+          lines={describeMonth(selectedPoint)}
+          kinds={kinds}
+          isFirst={selectedIndex === 0}
+          isLast={selectedIndex === lastIndex}
+          onMove={(monthCount) => selectIndex(selectedIndex + monthCount)}
+        />
+      )}
     </View>
   );
 }
@@ -113,6 +130,12 @@ const useStyles = createStyles(({ colors, radii }) => ({
   },
   columns: { flexDirection: 'row' },
   column: { flex: 1, minWidth: 0, alignItems: 'center' },
-  pressedColumn: { backgroundColor: colors.fill, opacity: 0.6, borderRadius: radii.checkbox },
+  selection: {
+    position: 'absolute',
+    top: CHART_TOP_MARGIN / 2,
+    height: CHART_TOP_MARGIN + PLOT_HEIGHT,
+    borderRadius: radii.checkbox,
+    backgroundColor: colors.fill,
+  },
   axisLabel: { width: 48 },
 }));

@@ -86,3 +86,16 @@ test('deleting an account in use explains the result and can be undone', async (
 
   await expect(getButton(page, 'Savings $5,700.00')).toBeVisible();
 });
+
+test('an account loads earlier months as it is scrolled', async ({ createDevice }) => {
+  const { page } = await startFinance(createDevice, { includeRecords: true });
+  await selectSegment(page, 'Accounts');
+  await getButton(page, /^Everyday/).click();
+
+  await getButton(page, /^Taxi/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText('Feb 1, 2026')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

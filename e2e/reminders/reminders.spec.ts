@@ -1,5 +1,13 @@
+import {
+  closeSheet,
+  getButton,
+  getRow,
+  openNewEvent,
+  pickValue,
+  saveEvent,
+} from '../calendar/calendarFlows';
 import { addFirstHabit } from '../habits/flows';
-import { getLockHeading, openFromMore, startApp, unlockApp } from '../support/flows';
+import { getLockHeading, openFromMore, openTab, startApp, unlockApp } from '../support/flows';
 import { expect, test } from '../support/test';
 import { fireHabitReminder, openUnreadNotification } from './flows';
 
@@ -95,4 +103,21 @@ test('a budget notification opens Finance', async ({ createDevice }) => {
   await device.page.getByRole('button', { name: /^Unread, Food is over budget/ }).click();
 
   await expect(device.page.getByRole('tab', { name: 'Finance', selected: true })).toBeVisible();
+});
+
+test('a reminder that follows months of daily ones is listed', async ({ createDevice }) => {
+  const device = await startApp(createDevice);
+  const { page } = device;
+  await addFirstHabit(device, 'Stretch', '18:00');
+  await openTab(device, 'Calendar');
+  await openNewEvent(page, 'Passport');
+  await pickValue(page, 'Start date', '2027-09-01');
+  await page.getByRole('button', { name: 'Reminders None' }).click();
+  await page.getByRole('checkbox', { name: '10 minutes before' }).click();
+  await closeSheet(page);
+  await saveEvent(page);
+
+  await getButton(page, 'Reminders').click();
+
+  await expect(getRow(page, 'Passport')).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { addFirstHabit } from '../habits/flows';
-import { openFromMore, openTab, startApp, synchronizeDevices } from '../support/flows';
+import { openFromMore, openTab, startApp, synchronizeDevices, unlockApp } from '../support/flows';
 import { expect, test } from '../support/test';
 import { addTask, pressButton } from '../tasks/taskFlows';
 import { captureScreen } from './captureScreen';
+import { suspendTimeSlices } from './suspendTimeSlices';
 
 test('offline with a change waiting, and a failed save', async ({ createDevice, mailbox }) => {
   const device = await startApp(createDevice, { mailbox });
@@ -34,4 +35,23 @@ test('a record that another phone has deleted', async ({ createDevice, mailbox }
   await synchronizeDevices(secondDevice, firstDevice);
   await expect(firstDevice.page.getByText('This item no longer exists')).toBeVisible();
   await captureScreen(firstDevice, 'state-missing-record');
+});
+
+test('screens before the records are loaded', async ({ createDevice }) => {
+  const device = await startApp(createDevice);
+  const { page } = device;
+  // A phone without records first yields once Home can be shown.
+  await suspendTimeSlices(page, 'html', async () => {
+    await device.reload();
+    await unlockApp(device);
+    await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  });
+  await openTab(device, 'Finance');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(device, 'state-loading');
+
+  await openTab(device, 'Home');
+  await pressButton(page, 'Search');
+  await expect(page.getByRole('heading', { name: 'Search' })).toBeVisible();
+  await captureScreen(device, 'state-loading-pushed');
 });

@@ -1,6 +1,7 @@
 import { BackupError, type BackupStage } from '@daykeep/core/backup';
-import { Banner, Button, Card, Inline, ProgressBar, Stack, Text } from '@daykeep/ui';
+import { Banner, Button } from '@daykeep/ui';
 import type { ReactNode } from 'react';
+import { ProgressCard } from '../common/ProgressCard';
 import { StepScreen } from '../entry/StepScreen';
 import { getBackupErrorMessage } from './backupErrorMessages';
 import type { UnfinishedJob } from './useBackupJob';
@@ -56,17 +57,7 @@ export function JobProgressStep({ job, texts, onCancel }: JobProgressStepProps):
       onBack={onCancel}
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
-      <Card>
-        <Stack gap="md">
-          <Inline>
-            <Stack flex={1}>
-              <Text weight="semibold">{label}</Text>
-            </Stack>
-            <Text color="textMuted" isTabular>{`${job.percent}%`}</Text>
-          </Inline>
-          <ProgressBar label={label} progress={job.percent / 100} />
-        </Stack>
-      </Card>
+      <ProgressCard label={label} percent={job.percent} />
     </StepScreen>
   );
 }

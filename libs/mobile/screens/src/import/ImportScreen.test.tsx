@@ -29,6 +29,22 @@ test('a picker failure says what to do', async () => {
   expect(await screen.findByText(/^Couldn’t read that file/)).toBeOnTheScreen();
 });
 
+test('a failed undo is completed by Try again', async () => {
+  const { keyValueStore } = await pickFromTasks([
+    { name: 'Lisbon.md', mimeType: null, content: 'Trams' },
+  ]);
+  fireEvent.press(await screen.findByRole('button', { name: 'Import 1 note' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Undo this import' }));
+  keyValueStore.areWritesFailing = true;
+  fireEvent.press(await screen.findByRole('button', { name: 'Undo import' }));
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  keyValueStore.areWritesFailing = false;
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('heading', { name: 'Import undone' })).toBeOnTheScreen();
+});
+
 describe('Android’s back button', () => {
   const STATEMENT = [
     { name: 'bank.csv', mimeType: null, content: 'Date,Payee,Amount\n2027-01-04,Shop,-5.00' },

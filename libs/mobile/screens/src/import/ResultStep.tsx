@@ -3,13 +3,12 @@ import {
   Banner,
   Button,
   EmptyState,
-  ProgressBar,
   Screen,
   ScrollBody,
   Stack,
-  Text,
   useAnnouncement,
   useConfirm,
+  type Action,
   type ColorName,
   type IconComponent,
 } from '@daykeep/ui';
@@ -18,6 +17,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ProgressCard } from '../common/ProgressCard';
 import { useAppNavigation } from '../navigation/hooks';
 import { describeRun } from './importKinds';
 
@@ -28,6 +29,7 @@ interface StatusStyle {
   message?: string;
 }
 
+const HEADER = { title: 'Import', variant: 'compact' } as const;
 const KEEP_OPEN_MESSAGE = 'Keep Daykeep open until this finishes.';
 
 const STATUS_STYLES: Record<ImportRun['status'], StatusStyle> = {
@@ -65,7 +67,6 @@ export function ResultStep({ run, onUndo, onRestart }: ResultStepProps): ReactNo
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const { message = `${describeRun(run)}.`, ...style } = STATUS_STYLES[run.status];
-  const isActive = isRunActive(run);
   useAnnouncement(style.title);
 
   async function confirmUndo(): Promise<void> {
@@ -79,35 +80,51 @@ export function ResultStep({ run, onUndo, onRestart }: ResultStepProps): ReactNo
     if (isConfirmed) onUndo();
   }
 
+  if (isRunActive(run)) {
+    return (
+      <Screen header={HEADER}>
+        <ScrollBody>
+          <Stack gap="none" justify="center" style={styles.progress}>
+            <Stack>
+              <EmptyState {...style} message={message} />
+            </Stack>
+            <ProgressCard label={run.sourceName} percent={run.percent} />
+          </Stack>
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const close = (): void => navigation.goBack();
+  const retryActions: Partial<Record<ImportRun['status'], Action>> = {
+    importFailed: { label: 'Import again', onPress: onRestart },
+    undoFailed: { label: 'Try again', onPress: onUndo },
+  };
+  const retryAction = retryActions[run.status];
+  const [mainAction, otherAction] = retryAction
+    ? [retryAction, { label: 'Close', onPress: close }]
+    : [
+        { label: 'Done', onPress: close },
+        { label: 'Import another file', onPress: onRestart },
+      ];
   const buttons = (
-    <Stack gap="sm">
-      <Button label="Done" onPress={() => navigation.goBack()} />
-      <Button label="Import another file" variant="secondary" onPress={onRestart} />
-    </Stack>
+    <>
+      <Button {...mainAction} />
+      <Button {...otherAction} variant="secondary" />
+    </>
   );
   return (
-    <Screen header={{ title: 'Import', variant: 'compact' }} footer={isActive ? null : buttons}>
+    <Screen header={HEADER} footer={buttons}>
       <ScrollBody>
         <EmptyState {...style} message={message} />
-        {isActive ? (
-          <Stack gap="sm">
-            <ProgressBar label={style.title} progress={run.percent / 100} />
-            <Text
-              variant="caption"
-              color="textMuted"
-              align="center"
-              isTabular
-            >{`${run.percent}%`}</Text>
-          </Stack>
-        ) : null}
-        {run.kind === 'passwords' && !isActive ? (
+        {run.kind === 'passwords' ? (
           <Banner
             tone="warning"
             title="Delete the file you exported"
             message={`Anyone who opens ${run.sourceName} can read your passwords. Delete it from your files, their bin and any cloud folder.`}
           />
         ) : null}
-        {isActive || run.status === 'undone' ? null : (
+        {run.status === 'undone' || run.status === 'undoFailed' ? null : (
           <Button
             label="Undo this import"
             variant="text"
@@ -120,3 +137,5 @@ export function ResultStep({ run, onUndo, onRestart }: ResultStepProps): ReactNo
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ progress: { flexGrow: 1 } });

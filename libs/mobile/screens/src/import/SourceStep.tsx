@@ -18,6 +18,10 @@ import { useBackAction } from '../navigation/hooks';
 import { describeRun, getKindStyle, IMPORT_KINDS, type ImportKind } from './importKinds';
 import type { ImportFileSelection } from './useImportFiles';
 
+const READING_LABEL = 'Reading on this phone';
+const PRIVACY_NOTE =
+  'Files are read on this phone, and you see a preview before anything is added.';
+
 interface SourceStepProps {
   /** Only chooses the guidance: a file of any kind is recognized. */
   kind: ImportKind | undefined;
@@ -79,9 +83,9 @@ export function SourceStep({
         {errorMessage ? (
           <Banner tone="error" title="Nothing was imported" message={errorMessage} />
         ) : null}
-        {isReading ? <SkeletonRows /> : choices}
+        {isReading ? <SkeletonRows label={READING_LABEL} /> : choices}
         <Text variant="caption" color="textMuted" align="center">
-          Files are read on this phone, and you see a preview before anything is added.
+          {isReading ? `${READING_LABEL}…` : PRIVACY_NOTE}
         </Text>
         {lastRun && lastRun.status !== 'undone' ? (
           <Section title="Last import">

@@ -8,4 +8,5 @@ export * from './statements/findRepeatedRows';
 export * from './statements/mappingEdits';
 export * from './statements/parseStatement';
 export * from './statements/statementTypes';
+export * from './steps';
 export { parseDateText } from './text/parseDateText';

@@ -22,6 +22,7 @@ import { readQifStatement } from './statements/readQifStatement';
 import type { ImportedTransaction, StatementTable } from './statements/statementTypes';
 import { decodeText } from './text/decodeText';
 import { parseCsv } from './text/parseCsv';
+import { parseJson } from './text/parseJson';
 
 export type ImportSource =
   | { kind: 'statement'; table: StatementTable }
@@ -53,6 +54,7 @@ function* readText({ name, bytes }: ImportFile): Steps<string> {
   }
   if (signature === '%PDF') throw new ImportError(`“${name}” is a PDF. ${SUPPORTED_FORMATS}`);
   const text = yield* decodeText(bytes);
+  yield;
   if (text.slice(0, HEAD_LENGTH).includes('\0')) {
     throw new ImportError(`“${name}” isn’t a text file. ${SUPPORTED_FORMATS}`);
   }
@@ -86,12 +88,8 @@ function* parseExport({ scope, rows }: ExportTable): Steps<ImportSource> {
 }
 
 function* readJson(text: string): Steps<ImportSource | null> {
-  let json: Record<string, unknown>;
-  try {
-    json = JSON.parse(text);
-  } catch {
-    throw new ImportError('This JSON file is damaged or cut off. Export it again.');
-  }
+  const json = yield* parseJson(text);
+  yield;
   if (json.encrypted === true) {
     throw new ImportError('This export is encrypted. Export it again as unencrypted JSON or CSV.');
   }

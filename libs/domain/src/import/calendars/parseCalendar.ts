@@ -115,12 +115,14 @@ export function* parseCalendar(text: string, context: ImportContext): Steps<Pars
 
   const eventsByUid = new Map<string, ImportedEvent>();
   const cancelledUids: string[] = [];
-  const latestEntries = [...entriesByKey.values()];
+  const seriesEntries: CalendarEntry[] = [];
+  const replacementEntries: CalendarEntry[] = [];
+  for (const entry of entriesByKey.values()) {
+    (entry.replacedStartAt ? replacementEntries : seriesEntries).push(entry);
+    yield;
+  }
   // A series is added before the entries that replace its occurrences.
-  for (const entry of [
-    ...latestEntries.filter(({ replacedStartAt }) => !replacedStartAt),
-    ...latestEntries.filter(({ replacedStartAt }) => replacedStartAt),
-  ]) {
+  for (const entry of seriesEntries.concat(replacementEntries)) {
     yield;
     const { fields, replacedStartAt } = entry;
     const uid = getEntryKey(entry);

@@ -1,9 +1,15 @@
 import { ImportError, type Steps } from '../importTypes';
 import { inferDates } from '../statements/inferDates';
+import { forEachInSteps } from '../steps';
 
 /** Daykeep writes ISO dates, but a spreadsheet may have saved them in its own spelling. */
-export function* inferExportDates(texts: string[]): Steps<Map<string, string | undefined>> {
-  const distinctTexts = [...new Set(texts)];
+export function* inferExportDates<Row>(
+  rows: Row[],
+  getText: (row: Row) => string,
+): Steps<Map<string, string | undefined>> {
+  const texts = new Set<string>();
+  yield* forEachInSteps(rows, (row) => texts.add(getText(row)));
+  const distinctTexts = [...texts];
   const { dates, ambiguousText } = yield* inferDates(distinctTexts);
   if (ambiguousText) {
     throw new ImportError(

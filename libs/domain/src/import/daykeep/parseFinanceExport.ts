@@ -5,6 +5,7 @@ import { ImportError, type ParsedItems, type Steps } from '../importTypes';
 import { parseStatementAmount } from '../statements/amountText';
 import { createImportKeyFactory } from '../statements/createImportKeyFactory';
 import type { ImportedTransaction } from '../statements/statementTypes';
+import { forEachInSteps } from '../steps';
 import { inferExportDates } from './inferExportDates';
 import { getExportedId } from './readExportTable';
 
@@ -54,7 +55,7 @@ function getSplits({
 export function* parseFinanceExport(
   rows: ExportRow<'finance'>[],
 ): Steps<ParsedItems<ImportedTransaction>> {
-  const datesByText = yield* inferExportDates(rows.map((row) => row.Date));
+  const datesByText = yield* inferExportDates(rows, (row) => row.Date);
   const { items: parts, skippedItems } = yield* collectItems(
     rows,
     (row) => row.Note || row.Category || row.Date,
@@ -62,7 +63,8 @@ export function* parseFinanceExport(
   );
   const createImportKey = createImportKeyFactory();
   const transactionsByKey = new Map<string, ImportedTransaction>();
-  for (const part of parts) {
+  const items: ImportedTransaction[] = [];
+  yield* forEachInSteps(parts, (part) => {
     const transaction = { ...part, importKey: createImportKey({ ...part, text: part.note }) };
     const key = part.id ?? part.accountName + transaction.importKey;
     const firstPart = transactionsByKey.get(key);
@@ -71,8 +73,8 @@ export function* parseFinanceExport(
       firstPart.signedCents += Math.sign(firstPart.signedCents) * Math.abs(part.signedCents);
     } else {
       transactionsByKey.set(key, transaction);
+      items.push(transaction);
     }
-    yield;
-  }
-  return { items: [...transactionsByKey.values()], skippedItems };
+  });
+  return { items, skippedItems };
 }

@@ -35,7 +35,7 @@ function parseDueAt(text: string, date: string | undefined): string | null {
 }
 
 export function* parseTaskExport(rows: ExportRow<'tasks'>[]): Steps<ParsedItems<ImportedTask>> {
-  const datesByText = yield* inferExportDates(rows.map((row) => row.Due));
+  const datesByText = yield* inferExportDates(rows, (row) => row.Due);
   return yield* collectItems(
     rows,
     (row) => row.Title || 'Untitled task',

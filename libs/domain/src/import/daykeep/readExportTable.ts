@@ -7,6 +7,7 @@ import {
 } from '../../exports';
 import { recordIdSchema } from '../../records/fieldSchemas';
 import { ImportError, type Steps } from '../importTypes';
+import { mapInSteps } from '../steps';
 import { findHeaderIndex, normalizeHeader, type CsvRow } from '../text/parseCsv';
 
 export interface ExportTable {
@@ -33,15 +34,11 @@ function* createTable<Source>(
   sources: readonly Source[],
   getValue: (source: Source, columnName: string, columnIndex: number) => string,
 ): Steps<ExportTable> {
-  const rows: ExportTable['rows'] = [];
-  for (const source of sources) {
-    rows.push(
-      Object.fromEntries(
-        EXPORT_COLUMNS[scope].map((name, index) => [name, getValue(source, name, index)]),
-      ),
-    );
-    yield;
-  }
+  const rows = yield* mapInSteps(sources, (source) => {
+    const row: Record<string, string> = {};
+    EXPORT_COLUMNS[scope].forEach((name, index) => (row[name] = getValue(source, name, index)));
+    return row;
+  });
   return { scope, rows };
 }
 

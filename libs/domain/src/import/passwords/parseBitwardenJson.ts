@@ -32,9 +32,14 @@ const itemSchema = z.object({
   sshKey: detailsSchema,
 });
 
+function isItem(item: unknown): boolean {
+  return typeof item === 'object' && item !== null && 'type' in item;
+}
+
 export const bitwardenExportSchema = z.object({
   folders: z.array(z.object({ id: textSchema, name: textSchema })).nullish(),
-  items: z.array(z.looseObject({ name: textSchema, type: z.unknown() })),
+  // Each item is validated in a step of its own.
+  items: z.custom<{ name?: unknown }[]>((items) => Array.isArray(items) && items.every(isItem)),
 });
 
 export function parseBitwardenJson({
@@ -44,7 +49,7 @@ export function parseBitwardenJson({
   const folderNamesById = new Map(folders?.map(({ id, name }) => [id, name]));
   return collectItems(
     items,
-    ({ name }) => name || 'Untitled',
+    ({ name }) => textSchema.safeParse(name).data || 'Untitled',
     (source) => {
       const { login, ...item } = itemSchema.parse(source);
       if (item.deletedDate) throw new ImportError(DELETED_ENTRY_REASON);

@@ -26,8 +26,9 @@ export function createImportKeyFactory(): (identity: RowIdentity) => string {
   const countsByKey = new Map<string, number>();
   return ({ accountName, date, signedCents, text }) => {
     const key = `${date}/${signedCents}/${hashText(text.toLowerCase())}`;
-    const count = (countsByKey.get(key + accountName) ?? 0) + 1;
-    countsByKey.set(key + accountName, count);
+    const accountKey = key + accountName;
+    const count = (countsByKey.get(accountKey) ?? 0) + 1;
+    countsByKey.set(accountKey, count);
     return `${key}/${count}`;
   };
 }

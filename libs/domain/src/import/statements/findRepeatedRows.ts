@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '../../text';
 import { toEpochDay } from '../../timeZones';
 import type { Steps } from '../importTypes';
+import { filterInSteps, forEachInSteps } from '../steps';
 import type { ImportedTransaction } from './statementTypes';
 
 export type ComparedRow = Pick<ImportedTransaction, 'date' | 'signedCents' | 'note'>;
@@ -81,12 +82,12 @@ export function* findRepeatedRows(
 ): Steps<ComparedRow[]> {
   let firstDate = rows[0]?.date ?? '';
   let lastDate = firstDate;
-  for (const { date } of rows) {
+  yield* forEachInSteps(rows, ({ date }) => {
     if (date < firstDate) firstDate = date;
     if (date > lastDate) lastDate = date;
-  }
+  });
   const isInPeriod = ({ date }: ComparedRow): boolean => date >= firstDate && date <= lastDate;
-  const periodRows = storedRows.filter(isInPeriod);
+  const periodRows = yield* filterInSteps(storedRows, isInPeriod);
   if (periodRows.length === 0) return [];
 
   const pairs = yield* pairRows(rows, periodRows, STRICT_RULE);
@@ -95,11 +96,12 @@ export function* findRepeatedRows(
 
   for (const rule of LOOSE_RULES) {
     const pairedRows = new Set(pairs.values());
-    const pairedCount = [...pairedRows].filter(isInPeriod).length;
+    yield;
+    const { length: pairedCount } = yield* filterInSteps([...pairedRows], isInPeriod);
     if (pairedCount === periodRows.length) break;
     const newPairs = yield* pairRows(
-      rows.filter((row) => !pairs.has(row)),
-      storedRows.filter((row) => !pairedRows.has(row)),
+      yield* filterInSteps(rows, (row) => !pairs.has(row)),
+      yield* filterInSteps(storedRows, (row) => !pairedRows.has(row)),
       rule,
     );
     // A statement lists all of its period, so a rule that explains little of it met coincidences.

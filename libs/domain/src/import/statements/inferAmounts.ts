@@ -1,4 +1,5 @@
 import type { Steps } from '../importTypes';
+import { forEachInSteps, mapInSteps } from '../steps';
 import {
   findDecimalSeparator,
   parseAmountDirection,
@@ -57,16 +58,15 @@ function* inferPairAmounts(
   const pairs: { debit: number | null; credit: number | null }[] = [];
   let debitSignSum = 0;
   let debitText: string | undefined;
-  for (const row of rows) {
+  yield* forEachInSteps(rows, (row) => {
     const debit = parseCell(getCell(row, columns.debit));
     pairs.push({ debit, credit: parseCell(getCell(row, columns.credit)) });
     debitSignSum += Math.sign(debit ?? 0);
     if (debit) debitText ??= getCell(row, columns.debit);
-    yield;
-  }
+  });
   const debitFactor = debitSignSum > 0 ? -1 : 1;
   const factor = chargeSign === 'positive' ? -1 : 1;
-  const amountsCents = pairs.map(({ debit, credit }) =>
+  const amountsCents = yield* mapInSteps(pairs, ({ debit, credit }) =>
     debit === null || credit === null ? null : factor * (credit + debitFactor * debit),
   );
   return { amountsCents, chargeSign, ambiguousText: chargeSign ? undefined : debitText };
@@ -109,25 +109,25 @@ function* inferSingleAmounts(
   };
   const amounts: { cents: number | null; mark: Direction }[] = [];
   let unmarkedText: string | undefined;
-  for (const row of rows) {
+  yield* forEachInSteps(rows, (row) => {
     const text = getCell(row, columns.amount);
     const directionText = getCell(row, columns.direction);
     const cents = parseStatementAmount(text, decimalSeparator);
     const mark = (directionText && parseDirection(directionText)) || parseAmountDirection(text);
     amounts.push({ cents, mark });
-    yield;
-    if (!cents) continue;
+    if (!cents) return;
     evidence[cents < 0 ? 'negativeCount' : 'positiveCount']++;
     evidence.agreementSum += Math.sign(cents) * mark;
     evidence.marks.add(mark);
     if (cents > 0 && mark === 0) unmarkedText ??= text;
-  }
+  });
   const provenSign = inferChargeSign(evidence);
   const chargeSign = mapping.chargeSign ?? provenSign;
   const ambiguousText = provenSign ? undefined : unmarkedText;
   const factor = chargeSign === 'positive' || (!chargeSign && ambiguousText) ? -1 : 1;
   const isSigned = evidence.negativeCount > 0;
-  const amountsCents = amounts.map(
+  const amountsCents = yield* mapInSteps(
+    amounts,
     ({ cents, mark }) => cents && cents * (isSigned ? factor : mark || factor),
   );
   return { amountsCents, chargeSign, ambiguousText };

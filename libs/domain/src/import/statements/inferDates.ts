@@ -1,4 +1,5 @@
 import type { Steps } from '../importTypes';
+import { forEachInSteps, mapInSteps } from '../steps';
 import { parseDateText, type DateOrder, type DateReadings } from '../text/parseDateText';
 
 export interface InferredDates {
@@ -16,19 +17,18 @@ export function* inferDates(
   const readingsByText = new Map<string, DateReadings>();
   const provenOrders = new Set<DateOrder>();
   let dependentText: string | undefined;
-  for (const text of texts) {
-    if (readingsByText.has(text)) continue;
+  yield* forEachInSteps(texts, (text) => {
+    if (readingsByText.has(text)) return;
     const readings = parseDateText(text);
     const { dayFirst, monthFirst } = readings;
     readingsByText.set(text, readings);
     if (dayFirst && monthFirst && dayFirst !== monthFirst) dependentText ??= text;
     else if (dayFirst !== monthFirst) provenOrders.add(dayFirst ? 'dayFirst' : 'monthFirst');
-    yield;
-  }
+  });
   const [provenOrder] = provenOrders.size === 1 ? [...provenOrders] : [];
   const dateOrder = provenOrder ?? chosenOrder;
   const previewOrder = dateOrder ?? (dependentText?.includes('/') ? 'monthFirst' : 'dayFirst');
-  const dates = texts.map((text) => {
+  const dates = yield* mapInSteps(texts, (text) => {
     const readings = readingsByText.get(text);
     return readings?.[previewOrder] ?? readings?.dayFirst ?? readings?.monthFirst ?? null;
   });

@@ -1,5 +1,6 @@
 import { MAX_AMOUNT_CENTS, sumCents } from '../../money';
 import type { ParsedItems, SkippedItem, Steps } from '../importTypes';
+import { forEachInSteps, mapInSteps } from '../steps';
 import { parseStatementAmount } from './amountText';
 import { createImportKeyFactory } from './createImportKeyFactory';
 import { getAmountTexts, inferAmounts, inferDecimalSeparator } from './inferAmounts';
@@ -28,30 +29,37 @@ export function listOpenAmbiguities({ ambiguities, mapping }: ParsedStatement): 
   return ambiguities.filter(({ choice }) => mapping[choice] === undefined);
 }
 
-function getNote(row: StatementRow, columns: StatementColumns): string {
-  const description = getCell(row, columns.description).replace(/\s+/g, ' ');
-  const memo = getCell(row, columns.memo).replace(/\s+/g, ' ');
+/** Matches no single space, so that most cells need no replacement. */
+const IRREGULAR_SPACES = /\s{2,}|[^\S ]/g;
+
+function getText(row: StatementRow, columnIndex: number | undefined): string {
+  const text = getCell(row, columnIndex);
+  return text && text.replace(IRREGULAR_SPACES, ' ');
+}
+
+function joinNote(description: string, memo: string): string {
   if (description.includes(memo)) return description;
   return memo.includes(description) ? memo : `${description} · ${memo}`;
 }
 
 interface Entry {
   row: StatementRow;
+  description: string;
   note: string;
 }
 
 /** A row with neither a date nor an amount continues the description of the row above. */
 function* joinContinuationRows(rows: StatementRow[], columns: StatementColumns): Steps<Entry[]> {
   const entries: Entry[] = [];
-  for (const row of rows) {
-    const note = getNote(row, columns);
+  yield* forEachInSteps(rows, (row) => {
+    const description = getText(row, columns.description);
+    const note = joinNote(description, getText(row, columns.memo));
     const previousEntry = entries[entries.length - 1];
     const isContinuation =
       note && !getCell(row, columns.date) && getAmountTexts(row, columns).length === 0;
     if (previousEntry && isContinuation) previousEntry.note += ` ${note}`;
-    else entries.push({ row, note });
-    yield;
-  }
+    else entries.push({ row, description, note });
+  });
   return entries;
 }
 
@@ -67,11 +75,11 @@ function describeInvalidAmount(texts: string[], signedCents: number | null): str
 
 /** Parts that differ in sign or do not add up have no form in Daykeep, which keeps the total. */
 function getSplits(
-  { splits = [] }: StatementRow,
+  { splits }: StatementRow,
   signedCents: number,
   decimalSeparator?: string,
 ): ImportedTransaction['splits'] {
-  if (splits.length < 2) return undefined;
+  if (!splits || splits.length < 2) return undefined;
   const parts = splits.map(({ categoryName, amountText }) => ({
     categoryName,
     amountCents: (parseStatementAmount(amountText, decimalSeparator) ?? 0) * Math.sign(signedCents),
@@ -86,8 +94,7 @@ export function* parseStatement(
 ): Steps<ParsedStatement> {
   const { columns } = givenMapping;
   const allEntries = yield* joinContinuationRows(table.rows, columns);
-  const dateTexts = allEntries.map(({ row }) => getCell(row, columns.date));
-  yield;
+  const dateTexts = yield* mapInSteps(allEntries, ({ row }) => getCell(row, columns.date));
   const {
     dates,
     dateOrder,
@@ -96,8 +103,9 @@ export function* parseStatement(
 
   const skippedItems: SkippedItem[] = [];
   const entries: (Entry & { date: string })[] = [];
-  for (const [index, entry] of allEntries.entries()) {
-    const [date, dateText] = [dates[index], dateTexts[index]];
+  yield* forEachInSteps(allEntries, (entry, index) => {
+    const date = dates[index];
+    const dateText = dateTexts[index];
     const status = getCell(entry.row, columns.status) || dateText || '';
     if (UNSETTLED_STATUS.test(status)) {
       skippedItems.push(describeSkippedEntry(entry, `The bank marks it “${status}”.`));
@@ -106,12 +114,11 @@ export function* parseStatement(
         describeSkippedEntry(entry, dateText ? `“${dateText}” isn’t a date.` : 'It has no date.'),
       );
     } else {
-      entries.push({ row: entry.row, note: entry.note, date });
+      entries.push({ row: entry.row, description: entry.description, note: entry.note, date });
     }
-    yield;
-  }
+  });
 
-  const rows = entries.map(({ row }) => row);
+  const rows = yield* mapInSteps(entries, ({ row }) => row);
   const { decimalSeparator, ambiguousText: ambiguousNumber } = yield* inferDecimalSeparator(
     rows,
     givenMapping,
@@ -119,9 +126,8 @@ export function* parseStatement(
   const amounts = yield* inferAmounts(rows, { ...givenMapping, decimalSeparator });
   const createImportKey = createImportKeyFactory();
   const items: ImportedTransaction[] = [];
-  for (const [index, entry] of entries.entries()) {
-    yield;
-    const { row, note, date } = entry;
+  yield* forEachInSteps(entries, (entry, index) => {
+    const { row, description, note, date } = entry;
     const signedCents = amounts.amountsCents[index] ?? null;
     if (!signedCents || Math.abs(signedCents) > MAX_AMOUNT_CENTS) {
       skippedItems.push(
@@ -130,10 +136,10 @@ export function* parseStatement(
           describeInvalidAmount(getAmountTexts(row, columns), signedCents),
         ),
       );
-      continue;
+      return;
     }
     const accountName = getCell(row, columns.account);
-    const text = row.bankId || getCell(row, columns.description).replace(/\s+/g, '') || note;
+    const text = row.bankId || description.replaceAll(' ', '') || note;
     items.push({
       importKey: createImportKey({ accountName, date, signedCents, text }),
       date,
@@ -144,7 +150,7 @@ export function* parseStatement(
       accountName,
       splits: getSplits(row, signedCents, decimalSeparator),
     });
-  }
+  });
 
   const ambiguities: Ambiguity[] = [];
   if (ambiguousDate) ambiguities.push({ choice: 'dateOrder', example: ambiguousDate });

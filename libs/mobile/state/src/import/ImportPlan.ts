@@ -1,4 +1,9 @@
-import type { ParsedItems, SkippedItem, Steps } from '@daykeep/domain/import';
+import {
+  forEachInSteps,
+  type ParsedItems,
+  type SkippedItem,
+  type Steps,
+} from '@daykeep/domain/import';
 import type { ImportJournal } from './ImportJournal';
 
 export const DUPLICATE_REASON = 'It’s already in Daykeep.';
@@ -33,13 +38,12 @@ export function* planAdditions<Item>(
   },
 ): Steps<ImportPlan> {
   const plan: ImportPlan = { writes: [], skippedItems: [...skippedItems] };
-  for (const item of items) {
+  yield* forEachInSteps(items, (item) => {
     const { title, detail, date, signedCents } = rules.summarize(item);
     const write = (journal: ImportJournal): void => rules.write(journal, item);
     if (rules.isDuplicate(item)) plan.skippedItems.push({ title, reason: DUPLICATE_REASON });
     else plan.writes.push({ title, detail, date, signedCents, action: 'add', write });
-    yield;
-  }
+  });
   return plan;
 }
 

@@ -1,6 +1,7 @@
 import type { Transaction } from '@daykeep/domain/finance';
 import {
   findRepeatedRows,
+  forEachInSteps,
   parseImportKey,
   type ComparedRow,
   type ImportedTransaction,
@@ -53,14 +54,14 @@ export function* findImportedItems(
   importFormat: string | undefined,
 ): Steps<ComparedRow[]> {
   const unmatchedByKey = yield* indexByImportKey(state, accountId);
+  if (unmatchedByKey.size === 0) return [];
   const knownItems: ImportedTransaction[] = [];
   const otherItems: ImportedTransaction[] = [];
-  for (const item of items) {
-    (unmatchedByKey.has(item.importKey) ? knownItems : otherItems).push(item);
-    yield;
-  }
+  yield* forEachInSteps(items, (item) =>
+    (unmatchedByKey.has(item.importKey) ? knownItems : otherItems).push(item),
+  );
   if (!importFormat || otherItems.length === 0) return knownItems;
-  for (const { importKey } of knownItems) unmatchedByKey.delete(importKey);
+  yield* forEachInSteps(knownItems, ({ importKey }) => unmatchedByKey.delete(importKey));
   const storedRows = yield* listOtherFormatRows(unmatchedByKey, accountId, importFormat);
-  return [...knownItems, ...(yield* findRepeatedRows(otherItems, storedRows))];
+  return (yield* findRepeatedRows(otherItems, storedRows)).concat(knownItems);
 }

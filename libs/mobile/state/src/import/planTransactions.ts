@@ -1,11 +1,12 @@
 import type { RecordRepository } from '@daykeep/core/records';
-import { groupBy } from '@daykeep/domain/collections';
-import type {
-  ComparedRow,
-  ImportedTransaction,
-  ParsedItems,
-  ParsedStatement,
-  Steps,
+import { appendToGroup } from '@daykeep/domain/collections';
+import {
+  forEachInSteps,
+  type ComparedRow,
+  type ImportedTransaction,
+  type ParsedItems,
+  type ParsedStatement,
+  type Steps,
 } from '@daykeep/domain/import';
 import type { AppState } from '../app';
 import { findImportedItems } from './findImportedItems';
@@ -26,13 +27,16 @@ function* findDuplicates(
   { chosenAccountId, importFormat }: StatementOrigin,
 ): Steps<Set<ComparedRow>> {
   const duplicates = new Set<ComparedRow>();
-  const itemsWithoutId = items.filter(({ id }) => !id);
-  for (const [name, accountItems] of groupBy(itemsWithoutId, (item) => item.accountName)) {
+  const itemsByAccountName = new Map<string, ImportedTransaction[]>();
+  yield* forEachInSteps(items, (item) => {
+    if (!item.id) appendToGroup(itemsByAccountName, item.accountName, item);
+  });
+  for (const [name, accountItems] of itemsByAccountName) {
     yield;
     const accountId = name ? findParentId(state, 'account', name) : chosenAccountId;
     if (!accountId) continue;
     const importedItems = yield* findImportedItems(state, accountId, accountItems, importFormat);
-    importedItems.forEach((item) => duplicates.add(item));
+    yield* forEachInSteps(importedItems, (item) => duplicates.add(item));
   }
   return duplicates;
 }

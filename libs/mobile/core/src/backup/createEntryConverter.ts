@@ -1,4 +1,4 @@
-import { getRecordDefinition, isRecordType, type AnyRecord } from '@daykeep/domain/records';
+import { parseRecordFields, isRecordType, type AnyRecord } from '@daykeep/domain/records';
 import { createRecordRekeyer } from '../account';
 import type { OwnerKeys } from '../keys';
 import type { CryptoService } from '../platform';
@@ -33,7 +33,7 @@ function parseEntry({ type, record, isPurged }: BackupEntry): RecordEntry | null
   if (!isRecordType(type)) return null;
   if (isPurged) return createPurgedEntry(type, record);
   // Record schemas keep unknown fields, so the metadata passes through.
-  const { success, data } = getRecordDefinition(type).schema.safeParse(record);
+  const { success, data } = parseRecordFields(type, record);
   return success ? { type, record: data as AnyRecord } : null;
 }
 

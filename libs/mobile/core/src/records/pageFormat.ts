@@ -27,7 +27,7 @@ export function isPageable({ type, record }: RecordEntry): boolean {
 
 /** `entries` must have one type and must not be empty. */
 export function encodePage(entries: readonly RecordEntry[]): string {
-  const fieldNames = [...new Set(entries.flatMap(({ record }) => Object.keys(record)))];
+  const fieldNames = listFieldNames(entries);
   const indexesByValue = new Map<unknown, number>();
   const indexesByStateJson = new Map<string, number>();
   const rows = entries.map(({ record, pending, isPurged }) => {
@@ -59,6 +59,12 @@ export function decodePage(json: string): RecordEntry[] {
     const { pending, isPurged } = states[row[0] as number] as EntryState;
     return { type, record, pending, isPurged };
   });
+}
+
+function listFieldNames(entries: readonly RecordEntry[]): string[] {
+  const template = {};
+  for (const { record } of entries) Object.assign(template, record);
+  return Object.keys(template);
 }
 
 /** Returns the index of `value`, and gives it the next one if it is new. */

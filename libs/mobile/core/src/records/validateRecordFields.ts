@@ -1,4 +1,4 @@
-import { getRecordDefinition, type RecordFields, type RecordType } from '@daykeep/domain/records';
+import { parseRecordFields, type RecordFields, type RecordType } from '@daykeep/domain/records';
 import type { CryptoService } from '../platform';
 
 /** The server's 4 MiB ciphertext limit, less room for the format header, nonce and tag. */
@@ -14,7 +14,7 @@ export function validateRecordFields(
   type: RecordType,
   fields: unknown,
 ): RecordFields {
-  const result = getRecordDefinition(type).schema.safeParse(fields);
+  const result = parseRecordFields(type, fields);
   if (!result.success) throw new RecordValidationError(result.error.issues[0]?.message);
 
   const json = JSON.stringify(result.data);

@@ -3,6 +3,7 @@ import {
   getRecordDefinition,
   getRecordFields,
   isRecordType,
+  parseRecordFields,
   type AnyRecord,
   type RecordType,
 } from '@daykeep/domain/records';
@@ -54,7 +55,7 @@ export class EnvelopeCodec {
     if (envelope.ciphertext === null) return deletedAt ? createPurgedEntry(type, metadata) : null;
 
     const plainFields = this.decryptFields(envelope.ciphertext, envelope);
-    const { success, data: fields } = getRecordDefinition(type).schema.safeParse(plainFields);
+    const { success, data: fields } = parseRecordFields(type, plainFields);
     if (!success) return null;
     const record: AnyRecord = Object.assign(fields, metadata);
     if (originalRecordId) record.conflictOfId = originalRecordId;

@@ -1,4 +1,5 @@
 import type { PullResponse } from '@daykeep/api-client';
+import { yieldToEventLoop } from '../scheduling';
 import { applyEnvelope } from './applyEnvelope';
 import { beginRestoreRecovery, reconcileEnvelope } from './restoreRecovery';
 import { updateServerOffset, type SyncContext } from './SyncContext';
@@ -42,7 +43,8 @@ async function savePageAndPullNext(
   page: PullResponse,
 ): Promise<PullResponse> {
   const nextPage = context.transport.pullRecords(page.nextCursor);
-  const savedPage = savePage(context, page);
+  // The request leaves only once this task ends.
+  const savedPage = yieldToEventLoop().then(() => savePage(context, page));
   await Promise.allSettled([nextPage, savedPage]);
   await savedPage;
   return nextPage;

@@ -1,3 +1,4 @@
 export * from './fieldSchemas';
-export type * from './recordDefinition';
+export * from './parseRecordFields';
 export * from './registry';
+export type * from './recordDefinition';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { assistantMessageDefinition } from '../assistant/records';
 import { billDefinition, billSkipDefinition } from '../bills/records';
 import { eventDefinition } from '../calendar/records';
@@ -62,18 +62,6 @@ export function isRecordType(value: string): value is RecordType {
 
 export function getRecordDefinition(type: RecordType): RecordDefinition<z.ZodType<RecordFields>> {
   return recordDefinitions[type] as unknown as RecordDefinition<z.ZodType<RecordFields>>;
-}
-
-const compiledSchemas = new Map<RecordType, z.ZodType<RecordFields>>();
-
-/** Compiles the type's schema on first use, which makes it several times faster. */
-export function parseRecordFields(
-  type: RecordType,
-  fields: unknown,
-): z.ZodSafeParseResult<RecordFields> {
-  const schema = compiledSchemas.get(type) ?? z.compile(getRecordDefinition(type).schema);
-  compiledSchemas.set(type, schema);
-  return schema.safeParse(fields);
 }
 
 export function getRecordPartition(type: RecordType, record: AnyRecord): string {

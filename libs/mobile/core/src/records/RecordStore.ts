@@ -1,18 +1,14 @@
-import {
-  getRecordDefinition,
-  RECORD_TYPES,
-  type AnyRecord,
-  type RecordType,
-} from '@daykeep/domain/records';
+import { getRecordDefinition, type AnyRecord, type RecordType } from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
-import { forEachInSlices } from '../scheduling';
+import { forEachInSlices, runStepAndYield } from '../scheduling';
 import { Compactor } from './Compactor';
 import { EntryStorage } from './EntryStorage';
 import { getLiveRecord, type RecordEntry } from './recordEntry';
 import { isEntryKey, isPartitionDeferred } from './storageKeys';
 import { WriteBuffer } from './WriteBuffer';
 
-const BLOB_RECORD_TYPES = RECORD_TYPES.filter((type) => getRecordDefinition(type).getBlobKey);
+/** Storing and reporting a batch can take as long again. */
+const BATCH_DURATION_MS = 15;
 
 /** A change to the live records. A side is undefined when the record is absent or deleted. */
 export interface RecordChange {
@@ -49,7 +45,7 @@ export class RecordStore {
   /** Loads the records that Home needs. Must precede any write. */
   async loadInitialRecords(today: string): Promise<void> {
     this.unloadedEntriesById = new Map();
-    const partitions = [...(await this.entryStorage.scanKeys())];
+    const partitions = [...(await runStepAndYield(() => this.entryStorage.scanKeys()))];
     const listKeys = (isDeferred: boolean): string[] =>
       partitions.flatMap(([path, keys]) =>
         isPartitionDeferred(path, today) === isDeferred ? keys : [],
@@ -128,9 +124,9 @@ export class RecordStore {
     items: readonly Item[],
     processItem: (item: Item, index: number) => void,
   ): Promise<void> {
-    return forEachInSlices(items, processItem, (runSlice) =>
-      this.runBatch(() => this.runBuffered(runSlice)),
-    );
+    const wrapSlice = (runSlice: () => void): void =>
+      this.runBatch(() => this.runBuffered(runSlice));
+    return forEachInSlices(items, processItem, wrapSlice, BATCH_DURATION_MS);
   }
 
   /** Does nothing until every record is loaded. Calls must not overlap. */
@@ -220,7 +216,7 @@ export class RecordStore {
     const liveRecord = getLiveRecord(entry);
     this.entriesById.set(id, entry);
     if (entry.pending) this.pendingEntries.add(entry);
-    if (BLOB_RECORD_TYPES.includes(entry.type)) this.blobEntriesById.set(id, entry);
+    if (getRecordDefinition(entry.type).getBlobKey) this.blobEntriesById.set(id, entry);
     if (!liveRecord && !entry.isPurged) this.restorableEntriesById.set(id, entry);
     return liveRecord;
   }

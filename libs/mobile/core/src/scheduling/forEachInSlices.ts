@@ -7,6 +7,14 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Runs one step of a long job, then lets the event loop run unless the step was short. */
+export async function runStepAndYield<Result>(runStep: () => Promise<Result>): Promise<Result> {
+  const startTime = Date.now();
+  const result = await runStep();
+  if (Date.now() - startTime >= SHORT_SLICE_DURATION_MS) await yieldToEventLoop();
+  return result;
+}
+
 /**
  * Calls `processItem` for each item, and lets the event loop run after every `sliceDurationMs` of
  * work. `wrapSlice` runs around each uninterrupted slice.

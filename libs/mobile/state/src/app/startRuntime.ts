@@ -1,7 +1,7 @@
 import { deleteInactiveDatabase, openLocalDatabase } from '@daykeep/core/database';
 import type { DatabaseInstanceId, Device } from '@daykeep/core/device';
 import type { PlatformServices } from '@daykeep/core/platform';
-import { yieldToEventLoop } from '@daykeep/core/scheduling';
+import { runStepAndYield, yieldToEventLoop } from '@daykeep/core/scheduling';
 import { VaultSession } from '@daykeep/core/vault';
 import createSagaMiddleware from 'redux-saga';
 import { prepareTodayOccurrences } from '../calendar';
@@ -24,9 +24,10 @@ export async function startRuntime(
   const store = createAppStore(readEnvironment(services), sagaMiddleware);
   const disconnectStore = connectStore({ services, database, store });
   try {
-    await database.store.loadInitialRecords(store.getState().environment.today);
+    const { today } = store.getState().environment;
+    await runStepAndYield(() => database.store.loadInitialRecords(today));
     await deleteInactiveDatabase(services, device);
-    await prepareTodayOccurrences(store.getState());
+    await runStepAndYield(() => prepareTodayOccurrences(store.getState()));
   } catch (error) {
     disconnectStore();
     throw error;

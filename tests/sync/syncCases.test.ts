@@ -240,3 +240,43 @@ test('a losing edit survives a lost reply followed by a server restore', async (
 
   expect(listValues(winner, 'note', 'body')).toEqual(['Pack boots', 'Pack maps']);
 });
+
+describe('the pull after a push', () => {
+  async function pushAndCountPulledRecords(phone, changeReply = (reply) => reply) {
+    let pulledRecordCount = 0;
+    phone.records.create('note', { title: 'Pushed' });
+    await phone.synchronize({
+      pushRecords: async (envelopes) => changeReply(await phone.transport.pushRecords(envelopes)),
+      async pullRecords(since) {
+        const page = await phone.transport.pullRecords(since);
+        pulledRecordCount += page.records.length;
+        return page;
+      },
+    });
+    return pulledRecordCount;
+  }
+
+  test('does not download the pushed record', async () => {
+    const { phones } = await setUpPhones();
+
+    expect(await pushAndCountPulledRecords(phones[0])).toBe(0);
+  });
+
+  test("downloads another phone's record from before the push", async () => {
+    const { phones } = await setUpPhones();
+    await phones[0].synchronize();
+    phones[1].records.create('note', { title: 'Earlier' });
+    await phones[1].synchronize();
+
+    await pushAndCountPulledRecords(phones[0]);
+
+    expect(listValues(phones[0], 'note', 'title')).toEqual(['Earlier', 'Pushed']);
+  });
+
+  test('downloads the pushed record from a server whose reply has no cursors', async () => {
+    const { phones } = await setUpPhones();
+    const removeCursors = ({ previousCursor, nextCursor, ...reply }) => reply;
+
+    expect(await pushAndCountPulledRecords(phones[0], removeCursors)).toBe(1);
+  });
+});

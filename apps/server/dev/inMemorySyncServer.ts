@@ -100,9 +100,13 @@ export function createInMemorySyncServer({
         findRecord: (reference) => state.records.get(getRecordKey(reference)),
         hasBlob: (blobKey) => hasBlob(ownerId, blobKey),
       });
+      const cursors = {
+        previousCursor: state.lastServerUpdatedAt,
+        nextCursor: counters.lastServerUpdatedAt,
+      };
       for (const [key, record] of writes) state.records.set(key, record);
       Object.assign(state, counters);
-      return cloneJson({ results, conflictCopies, ...getServerStatus() });
+      return cloneJson({ results, conflictCopies, ...cursors, ...getServerStatus() });
     },
 
     pull(ownerId, since) {

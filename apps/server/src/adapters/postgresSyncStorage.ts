@@ -57,8 +57,14 @@ export function createPostgresSyncStorage(
         });
         await writePushPlan(transaction, ownerId, plan);
 
-        const { results, conflictCopies } = plan;
-        return { results, conflictCopies, serverTime: new Date(nowMs).toISOString(), syncEpoch };
+        return {
+          results: plan.results,
+          conflictCopies: plan.conflictCopies,
+          previousCursor: lastServerUpdatedAt,
+          nextCursor: plan.lastServerUpdatedAt,
+          serverTime: new Date(nowMs).toISOString(),
+          syncEpoch,
+        };
       }),
 
     async pull(owner, since) {

@@ -66,6 +66,10 @@ export const pushResponseSchema = z
   .object({
     results: z.array(pushResultSchema).meta({ description: 'In request order.' }),
     conflictCopies: z.array(storedEnvelopeSchema),
+    previousCursor: z.int().meta({ description: "The owner's latest stamp before this push." }),
+    nextCursor: z
+      .int()
+      .meta({ description: 'A client whose cursor is previousCursor may advance it to this.' }),
     serverTime: timestampSchema,
     syncEpoch: z.string(),
   })

@@ -32,6 +32,16 @@ describe.each(SYNC_BACKENDS)('push on %s storage', (_name, startBackend) => {
     ]);
   });
 
+  it('returns the latest stamp from before and after the push', async () => {
+    const { device } = await startBackend(database);
+    await device.push(createEnvelope());
+
+    const response = await device.push(createEnvelope(), createEnvelope());
+
+    const startMs = Date.parse(START_TIME);
+    expect(response).toMatchObject({ previousCursor: startMs, nextCursor: startMs + 2 });
+  });
+
   it('stores every record type, in request order', async () => {
     const { device } = await startBackend(database);
     const envelopes = RECORD_TYPES.map((type) => createEnvelope({ type })).reverse();

@@ -1,4 +1,4 @@
-import { getApiErrorCode, type PushEnvelope } from '@daykeep/api-client';
+import { getApiErrorCode, type PushEnvelope, type PushResponse } from '@daykeep/api-client';
 import { getRecordDefinition } from '@daykeep/domain/records';
 import { applyEnvelope } from './applyEnvelope';
 import { applyPushResult, type PushResult } from './applyPushResult';
@@ -86,7 +86,8 @@ async function sendOrSplitBatch(
 
 async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promise<PushResult[]> {
   const { store, transport, checkpoint } = context;
-  const { results, conflictCopies, serverTime, syncEpoch } = await transport.pushRecords(envelopes);
+  const response = await transport.pushRecords(envelopes);
+  const { results, conflictCopies, serverTime, syncEpoch } = response;
   updateServerOffset(context, serverTime);
   if (syncEpoch !== checkpoint.get().syncEpoch) await beginRestoreRecovery(context, syncEpoch);
   // Copies are stored first, so that a losing version is on the device at every moment.
@@ -96,5 +97,17 @@ async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promi
     if (result?.id !== envelope.id) throw new Error(`push reply has no result for ${envelope.id}`);
     applyPushResult(context, envelope, result, serverTime);
   });
+  skipPushedRecords(context, response);
   return results;
+}
+
+/** If no other device has written since the last pull, the next one would return only this push. */
+function skipPushedRecords(
+  { checkpoint }: SyncContext,
+  { previousCursor, nextCursor }: PushResponse,
+): void {
+  const { cursor, cursorBeforeRestore } = checkpoint.get();
+  if (cursor === previousCursor && cursorBeforeRestore === null) {
+    checkpoint.update({ cursor: nextCursor });
+  }
 }

@@ -115,6 +115,7 @@ export class Simulation {
       this.server.purge();
       const now = phone.services.clock.now();
       await purgeDeletedRecords(phone.database.store, { now, hasAccount: true });
+      await phone.database.store.compactIfDue();
     }
   }
 

@@ -1,4 +1,4 @@
-import { type GoalDraft, type GoalFormValues } from '@daykeep/domain/goals';
+import type { GoalDraft, GoalFormValues } from '@daykeep/domain/goals';
 import { ColorPicker, FormBody, RowGroup } from '@daykeep/ui';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';

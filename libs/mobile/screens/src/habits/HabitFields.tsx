@@ -1,5 +1,5 @@
 import type { habitSchema } from '@daykeep/domain/habits';
-import { type RecordInput } from '@daykeep/domain/records';
+import type { RecordInput } from '@daykeep/domain/records';
 import { ColorPicker, FormBody, IconPicker, RowGroup, type CatalogIconName } from '@daykeep/ui';
 import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { type TransactionKind } from '@daykeep/domain/finance';
+import type { TransactionKind } from '@daykeep/domain/finance';
 import type { MonthTrend } from '@daykeep/domain/insights';
 import { useFormatter } from '@daykeep/state/app';
 import { createStyles, Text, useTheme } from '@daykeep/ui';

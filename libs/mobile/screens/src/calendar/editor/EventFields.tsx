@@ -1,4 +1,4 @@
-import { type EventFormValues, type EventTarget } from '@daykeep/domain/calendar';
+import type { EventFormValues, EventTarget } from '@daykeep/domain/calendar';
 import { ColorPicker, FormBody } from '@daykeep/ui';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';

@@ -35,7 +35,6 @@ function arePropsEqual(previous: DayCellProps, next: DayCellProps): boolean {
 export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
   const { date, marks, isInMonth, isToday, isSelected, formatDate, onSelect } = props;
   const styles = useStyles();
-
   const label = [formatDate(date, 'full'), isToday && 'today', marks?.summary]
     .filter(Boolean)
     .join(', ');

@@ -1,4 +1,4 @@
-import { type Category } from '@daykeep/domain/finance';
+import type { Category } from '@daykeep/domain/finance';
 import { formatCount } from '@daykeep/domain/text';
 import { useAppSelector } from '@daykeep/state/app';
 import { selectCategoryIndex, selectCountsByCategoryId } from '@daykeep/state/finance';

@@ -15,11 +15,13 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Quote from 'lucide-react-native/icons/quote';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
-import type { ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ChipScroller } from '../../common/ChipScroller';
 import type { BodyEditor } from './useBodyEditor';
 
-const FORMATS: { label: string; icon: IconComponent; apply(text: EditorText): EditorText }[] = [
+type Format = (text: EditorText) => EditorText;
+
+const FORMATS: { label: string; icon: IconComponent; apply: Format }[] = [
   { label: 'Checklist', icon: ListTodo, apply: (text) => toggleLineStyle(text, 'checklist') },
   { label: 'Link to a note', icon: Link, apply: insertLink },
   { label: 'Heading', icon: Heading, apply: (text) => toggleLineStyle(text, 'heading') },
@@ -33,6 +35,23 @@ const FORMATS: { label: string; icon: IconComponent; apply(text: EditorText): Ed
 ];
 
 export function FormattingBar({ editor }: { editor: BodyEditor }): ReactNode {
+  // `editor` changes with each keystroke, which must not render the buttons.
+  const latestEditor = useRef(editor);
+  useLayoutEffect(() => {
+    latestEditor.current = editor;
+  });
+  const applyFormat = useCallback((format: Format) => {
+    const { applyEdit, editorText } = latestEditor.current;
+    applyEdit(format(editorText));
+  }, []);
+  return <FormatButtons onFormat={applyFormat} />;
+}
+
+const FormatButtons = memo(function FormatButtons({
+  onFormat,
+}: {
+  onFormat: (format: Format) => void;
+}): ReactNode {
   return (
     <ChipScroller label="Formatting">
       <Inline gap="none">
@@ -42,10 +61,10 @@ export function FormattingBar({ editor }: { editor: BodyEditor }): ReactNode {
             icon={icon}
             label={label}
             variant="secondary"
-            onPress={() => editor.applyEdit(apply(editor.editorText))}
+            onPress={() => onFormat(apply)}
           />
         ))}
       </Inline>
     </ChipScroller>
   );
-}
+});

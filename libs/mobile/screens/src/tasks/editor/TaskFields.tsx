@@ -1,4 +1,4 @@
-import { type Task, type TaskDraft } from '@daykeep/domain/tasks';
+import type { Task, TaskDraft } from '@daykeep/domain/tasks';
 import { FormBody, sizes } from '@daykeep/ui';
 import { memo, type ReactNode } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';

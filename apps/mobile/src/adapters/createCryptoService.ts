@@ -76,9 +76,7 @@ export function createCryptoService(
       decipher.setAAD(associatedData);
       decipher.setAuthTag(ciphertext.subarray(tagOffset));
       const plaintext = decipher.update(ciphertext.subarray(NONCE_LENGTH, tagOffset));
-      // GCM holds no bytes back, so this only checks the tag.
-      decipher.final();
-      return plaintext;
+      return bufferClass.concat([plaintext, decipher.final()]);
     },
     computeHmac: (key, message) => cryptoModule.createHmac('sha256', key).update(message).digest(),
     deriveSubkey: (key, label) =>

@@ -1,5 +1,9 @@
 /** A term in more words than this, for each text, is found sooner by scanning the texts. */
 const MAX_POSTINGS_PER_TEXT = 4;
+/** The cost of looking up a word, in postings. Text without spaces has many long, rare words. */
+const WORD_LOOKUP_COST = 20;
+/** A lookup this cheap is worth finishing, however few the texts are. */
+const MIN_COST_LIMIT = 1000;
 
 interface Postings {
   /** Ascending. It keeps the ids of removed texts until they are half of it. */
@@ -75,15 +79,15 @@ export class WordIndex {
   private findTextIdLists(term: string): number[][] | null {
     const { vocabulary } = this;
     const textIdLists: number[][] = [];
-    let remainingCount = this.textCount * MAX_POSTINGS_PER_TEXT;
+    let remainingCost = Math.max(MIN_COST_LIMIT, this.textCount * MAX_POSTINGS_PER_TEXT);
     let offset = vocabulary.indexOf(term);
     while (offset >= 0) {
       const endOffset = vocabulary.indexOf(' ', offset);
       const word = vocabulary.slice(vocabulary.lastIndexOf(' ', offset) + 1, endOffset);
       const { textIds } = this.postingsByWord.get(word) as Postings;
       textIdLists.push(textIds);
-      remainingCount -= textIds.length;
-      if (remainingCount < 0) return null;
+      remainingCost -= textIds.length + WORD_LOOKUP_COST;
+      if (remainingCost < 0) return null;
       offset = vocabulary.indexOf(term, endOffset);
     }
     return textIdLists;

@@ -1,6 +1,6 @@
 import { ApiError } from '@daykeep/api-client';
 import { purgeDeletedRecords } from '@daykeep/core/records';
-import { retryUnreadableEnvelopes } from '@daykeep/core/sync';
+import { pullChanges, retryUnreadableEnvelopes } from '@daykeep/core/sync';
 import { createInMemorySyncServer } from '../../apps/server/dev/inMemorySyncServer';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { OWNER_ID, SimulatedPhone } from './SimulatedPhone';
@@ -279,4 +279,25 @@ describe('the pull after a push', () => {
 
     expect(await pushAndCountPulledRecords(phones[0], removeCursors)).toBe(1);
   });
+});
+
+test('a server restore loses no conflict copy that the winning phone had not pulled', async () => {
+  const { clock, server, phones } = await setUpPhones();
+  const [loser, winner] = phones;
+  const { id } = loser.records.create('note', { title: 'Trip', body: 'Pack' });
+  await synchronizeInOrder(...phones);
+  loser.records.update('note', id, { body: 'Pack socks' });
+  await loser.synchronize();
+  const backup = server.createBackup();
+  clock.advance(1000);
+  winner.records.update('note', id, { body: 'Pack boots' });
+  await pullChanges({ ...winner.database, transport: winner.transport }, () => {});
+  await synchronizeAndLoseReply(winner);
+  const pullRecords = () => Promise.reject(new Error('offline'));
+  await winner.synchronize({ pullRecords }).catch(() => {});
+
+  server.restoreBackup(backup);
+  await synchronizeInOrder(winner, loser);
+
+  expect(listValues(loser, 'note', 'body')).toEqual(['Pack boots', 'Pack socks']);
 });

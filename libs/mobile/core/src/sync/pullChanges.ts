@@ -33,7 +33,9 @@ export async function pullChanges(
   }
   await savePage(context, page);
   const wasServerRestored = checkpoint.get().cursorBeforeRestore !== null;
-  if (wasServerRestored) checkpoint.update({ cursorBeforeRestore: null });
+  if (wasServerRestored || checkpoint.get().basesAheadOfCursor) {
+    checkpoint.update({ cursorBeforeRestore: null, basesAheadOfCursor: null });
+  }
   return { keyRevision: page.keyRevision, wasServerRestored };
 }
 

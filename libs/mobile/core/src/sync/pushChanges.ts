@@ -1,4 +1,4 @@
-import { getApiErrorCode, type PushEnvelope, type PushResponse } from '@daykeep/api-client';
+import { getApiErrorCode, type PushEnvelope } from '@daykeep/api-client';
 import { getRecordDefinition } from '@daykeep/domain/records';
 import { applyEnvelope } from './applyEnvelope';
 import { applyPushResult, type PushResult } from './applyPushResult';
@@ -86,10 +86,13 @@ async function sendOrSplitBatch(
 
 async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promise<PushResult[]> {
   const { store, transport, checkpoint } = context;
-  const response = await transport.pushRecords(envelopes);
-  const { results, conflictCopies, serverTime, syncEpoch } = response;
+  const { results, conflictCopies, previousCursor, nextCursor, serverTime, syncEpoch } =
+    await transport.pushRecords(envelopes);
   updateServerOffset(context, serverTime);
   if (syncEpoch !== checkpoint.get().syncEpoch) await beginRestoreRecovery(context, syncEpoch);
+  const { cursor, cursorBeforeRestore } = checkpoint.get();
+  const hasPulledEarlierChanges = cursor === previousCursor && cursorBeforeRestore === null;
+  if (!hasPulledEarlierChanges) rememberBases(context, envelopes, results);
   // Copies are stored first, so that a losing version is on the device at every moment.
   await store.forEachInBatches(conflictCopies, (copy) => applyEnvelope(context, copy));
   await store.forEachInBatches(envelopes, (envelope, index) => {
@@ -97,17 +100,26 @@ async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promi
     if (result?.id !== envelope.id) throw new Error(`push reply has no result for ${envelope.id}`);
     applyPushResult(context, envelope, result, serverTime);
   });
-  skipPushedRecords(context, response);
+  // The next pull would otherwise return this push's own records.
+  if (hasPulledEarlierChanges) checkpoint.update({ cursor: nextCursor });
   return results;
 }
 
-/** If no other device has written since the last pull, the next one would return only this push. */
-function skipPushedRecords(
+function rememberBases(
   { checkpoint }: SyncContext,
-  { previousCursor, nextCursor }: PushResponse,
+  envelopes: PushEnvelope[],
+  results: PushResult[],
 ): void {
-  const { cursor, cursorBeforeRestore } = checkpoint.get();
-  if (cursor === previousCursor && cursorBeforeRestore === null) {
-    checkpoint.update({ cursor: nextCursor });
-  }
+  const bases = envelopes.flatMap((envelope, index) => {
+    const result = results[index];
+    const { id, baseVersionId } = result?.status === 'superseded' ? result.storedRecord : envelope;
+    const canHaveCopy =
+      result?.status !== 'rejected' && getRecordDefinition(envelope.type).keepsConflictCopies;
+    return canHaveCopy ? [[id, baseVersionId]] : [];
+  });
+  if (bases.length === 0) return;
+  const { basesAheadOfCursor } = checkpoint.get();
+  checkpoint.update({
+    basesAheadOfCursor: { ...basesAheadOfCursor, ...Object.fromEntries(bases) },
+  });
 }

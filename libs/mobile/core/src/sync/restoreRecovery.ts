@@ -38,11 +38,20 @@ export function reconcileEnvelope(
     storeEnvelope(context, envelope);
   } else if (
     envelope.serverUpdatedAt <= cursorBeforeRestore &&
-    envelope.updatedAt < record.updatedAt
+    envelope.updatedAt < record.updatedAt &&
+    !mayLackConflictCopy(context, envelope)
   ) {
     // The device has seen past this version, so its own replaces it without a conflict.
     const base = { baseVersionId: envelope.versionId, baseUpdatedAt: envelope.updatedAt };
     store.writeEntry({ type, record, pending: { ...base, isResend: true } });
   }
   // Any other pair is a conflict, which the server resolves on the resend.
+}
+
+function mayLackConflictCopy(
+  { checkpoint }: SyncContext,
+  { id, versionId }: StoredEnvelope,
+): boolean {
+  const baseVersionId = checkpoint.get().basesAheadOfCursor?.[id];
+  return baseVersionId !== undefined && baseVersionId !== versionId;
 }

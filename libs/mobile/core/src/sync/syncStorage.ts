@@ -9,6 +9,11 @@ export interface SyncCheckpoint {
   syncEpoch: string | null;
   /** Set while the device compares its records with a restored server database. */
   cursorBeforeRestore: number | null;
+  /**
+   * By record id, the base of each version that a push settled on after the cursor. Until a pull
+   * finishes, the device may lack the copy of a conflict that such a version won.
+   */
+  basesAheadOfCursor: Record<string, string | null> | null;
   /** The server's clock minus the device's. */
   serverOffsetMs: number;
 }
@@ -18,6 +23,7 @@ export function openSyncCheckpoint(storage: KeyValueStore): StoredValue<SyncChec
     cursor: 0,
     syncEpoch: null,
     cursorBeforeRestore: null,
+    basesAheadOfCursor: null,
     serverOffsetMs: 0,
   });
 }

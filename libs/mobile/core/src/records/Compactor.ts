@@ -1,6 +1,6 @@
 import { appendToGroup, groupBy, splitIntoBatches } from '@daykeep/domain/collections';
 import type { KeyValueStore } from '../platform';
-import { forEachInChunks, forEachInSlices } from '../scheduling';
+import { forEachInChunks, forEachInSlices, runStepAndYield } from '../scheduling';
 import type { EntryStorage } from './EntryStorage';
 import { isPageable, MAX_PAGE_ENTRY_COUNT } from './pageFormat';
 import type { RecordEntry } from './recordEntry';
@@ -50,7 +50,7 @@ export class Compactor {
   async compactIfDue(): Promise<void> {
     const { requestCount, unpagedWriteCount } = this;
     if (requestCount === 0 && unpagedWriteCount < MAX_UNPAGED_WRITE_COUNT) return;
-    await this.applyPlan(await this.createPlan());
+    await this.applyPlan(await runStepAndYield(() => this.createPlan()));
     this.unpagedWriteCount -= unpagedWriteCount;
     // A request that was made meanwhile needs another compaction.
     if (this.requestCount > requestCount) return;
@@ -97,12 +97,15 @@ export class Compactor {
     const isCurrent = (entry: RecordEntry): boolean =>
       this.entriesById.get(entry.record.id) === entry;
     const pagedEntries: RecordEntry[] = [];
-    await forEachInSlices(newPages, (plannedEntries) => {
+    const writePage = (plannedEntries: RecordEntry[]): void => {
       const entries = plannedEntries.filter(isCurrent);
       if (entries.length > 0) entryStorage.writePage(entries);
       pagedEntries.push(...entries);
-    });
-    await forEachInSlices(replacedPages, (page) => entryStorage.removePage(page));
+    };
+    await runStepAndYield(() => forEachInSlices(newPages, writePage));
+    await runStepAndYield(() =>
+      forEachInSlices(replacedPages, (page) => entryStorage.removePage(page)),
+    );
     await forEachInSlices(pagedEntries, (entry) => {
       const { id } = entry.record;
       if (entryStorage.hasUnpagedEntry(id) && isCurrent(entry)) entryStorage.removeUnpagedEntry(id);

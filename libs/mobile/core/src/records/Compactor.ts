@@ -27,6 +27,7 @@ export class Compactor {
   private unpagedWriteCount = 0;
   /** Zero when storage holds no request. */
   private requestCount: number;
+  private activeRun: Promise<void> | null = null;
 
   /** `entriesById` is the live map of current versions. */
   constructor(
@@ -47,7 +48,15 @@ export class Compactor {
     this.requestCount++;
   }
 
-  async compactIfDue(): Promise<void> {
+  /** A call during a compaction waits for that one. */
+  compactIfDue(): Promise<void> {
+    this.activeRun ??= this.runIfDue().finally(() => {
+      this.activeRun = null;
+    });
+    return this.activeRun;
+  }
+
+  private async runIfDue(): Promise<void> {
     const { requestCount, unpagedWriteCount } = this;
     if (requestCount === 0 && unpagedWriteCount < MAX_UNPAGED_WRITE_COUNT) return;
     await this.applyPlan(await runStepAndYield(() => this.createPlan()));

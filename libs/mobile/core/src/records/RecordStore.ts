@@ -129,7 +129,7 @@ export class RecordStore {
     return forEachInSlices(items, processItem, wrapSlice, BATCH_DURATION_MS);
   }
 
-  /** Does nothing until every record is loaded. Calls must not overlap. */
+  /** Does nothing until every record is loaded. */
   async compactIfDue(): Promise<void> {
     if (!this.unloadedEntriesById) await this.compactor.compactIfDue();
   }

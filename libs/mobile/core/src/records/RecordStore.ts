@@ -1,4 +1,9 @@
-import { getRecordDefinition, type AnyRecord, type RecordType } from '@daykeep/domain/records';
+import {
+  getRecordDefinition,
+  RECORD_TYPES,
+  type AnyRecord,
+  type RecordType,
+} from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
 import { forEachInSlices, runStepAndYield } from '../scheduling';
 import { Compactor } from './Compactor';
@@ -7,6 +12,7 @@ import { getLiveRecord, type RecordEntry } from './recordEntry';
 import { isEntryKey, isPartitionDeferred } from './storageKeys';
 import { WriteBuffer } from './WriteBuffer';
 
+const BLOB_RECORD_TYPES = RECORD_TYPES.filter((type) => getRecordDefinition(type).getBlobKey);
 /** Storing and reporting a batch can take as long again. */
 const BATCH_DURATION_MS = 15;
 
@@ -216,7 +222,7 @@ export class RecordStore {
     const liveRecord = getLiveRecord(entry);
     this.entriesById.set(id, entry);
     if (entry.pending) this.pendingEntries.add(entry);
-    if (getRecordDefinition(entry.type).getBlobKey) this.blobEntriesById.set(id, entry);
+    if (BLOB_RECORD_TYPES.includes(entry.type)) this.blobEntriesById.set(id, entry);
     if (!liveRecord && !entry.isPurged) this.restorableEntriesById.set(id, entry);
     return liveRecord;
   }

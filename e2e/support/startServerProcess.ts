@@ -31,10 +31,13 @@ export function startServerProcess(
       const text = stripVTControlCharacters(chunk.toString());
       onOutput?.(text);
       output += text;
+    };
+    // An error on stderr can name the URL of another process that is already running.
+    child.stdout.on('data', (chunk: Buffer) => {
+      appendOutput(chunk);
       const url = URL_PATTERN.exec(output)?.[1];
       if (url) resolve({ url, stop });
-    };
-    child.stdout.on('data', appendOutput);
+    });
     child.stderr.on('data', appendOutput);
     closed.then(() => reject(new Error(`${nodeArguments.join(' ')} exited:\n${output}`)), reject);
   });

@@ -1,6 +1,4 @@
 export const flashListDefaults = {
-  // How far beyond the viewport rows are mounted: about four rows.
-  drawDistance: 250,
   // FlashList commits and measures each batch before the first paint. Its default is two rows.
   overrideProps: { initialDrawBatchSize: 8 },
   // Anchoring would hide a record added at the top of the list.

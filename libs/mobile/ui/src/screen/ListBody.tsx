@@ -27,6 +27,12 @@ interface ListBodyProps<Item> extends ListSlots {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** How far beyond the viewport rows are mounted: about four rows. */
+const DRAW_DISTANCE = 250;
+// At the top, FlashList mounts rows for twice this distance plus the header's height below the
+// viewport. Filters sit in the header, and each change of filter renders all of those rows.
+const DRAW_DISTANCE_AT_TOP = 75;
+
 /** A virtualized list of free-form items. `SectionListBody` draws rows as cards. */
 export function ListBody<Item>({
   items,
@@ -40,7 +46,7 @@ export function ListBody<Item>({
   isRefreshing,
   ...listProps
 }: ListBodyProps<Item>): ReactNode {
-  const { largeTitle, scrollProps } = useScreenLayout();
+  const { largeTitle, scrollProps, isScrolled } = useScreenLayout();
   const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
   // A new function renders every row again, and the screen's layout changes as it opens and scrolls.
   const renderCell = useCallback(
@@ -55,6 +61,7 @@ export function ListBody<Item>({
       {...scrollProps}
       {...flashListDefaults}
       {...listProps}
+      drawDistance={isScrolled ? DRAW_DISTANCE : DRAW_DISTANCE_AT_TOP}
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}

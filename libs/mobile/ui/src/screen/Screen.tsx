@@ -72,7 +72,12 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
         )}
         <View style={styles.fill}>
           <ScreenContext
-            value={{ largeTitle, scrollProps, footerHeight: footer ? footerHeight : 0 }}
+            value={{
+              largeTitle,
+              scrollProps,
+              footerHeight: footer ? footerHeight : 0,
+              isScrolled: isCollapsed,
+            }}
           >
             {children}
           </ScreenContext>

@@ -5,12 +5,15 @@ interface ScreenLayout {
   /** Bodies render this first, so that it scrolls away with their content. */
   largeTitle: ReactNode;
   footerHeight: number;
+  /** True once the body has scrolled far enough to collapse the header. */
+  isScrolled: boolean;
   scrollProps: ScrollViewProps;
 }
 
 export const ScreenContext = createContext<ScreenLayout>({
   largeTitle: null,
   footerHeight: 0,
+  isScrolled: false,
   scrollProps: {},
 });
 

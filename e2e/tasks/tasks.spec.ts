@@ -84,6 +84,21 @@ test.describe('the list', () => {
     await expect(getTaskCheckbox(page, 'Read')).toBeChecked();
   });
 
+  test('a tap on a swiped row closes it without opening the task', async ({ device }) => {
+    const { page } = device;
+    const deleteButton = page.getByRole('button', { name: 'Delete' });
+    await addTask(page, 'Read');
+    await device.swipe(getTaskRow(page, 'Read'), 'left', 200);
+    await deleteButton.tap({ trial: true });
+
+    const row = await getTaskRow(page, 'Read').boundingBox();
+    // Chromium sends no click for a touch that stops a fling, so this uses the mouse.
+    await page.mouse.click(100, (row?.y ?? 0) + 20);
+
+    await expect(deleteButton).toBeHidden();
+    await expect(getTaskRow(page, 'Read')).toBeVisible();
+  });
+
   test('Undo restores a task that was swiped away', async ({ device }) => {
     const { page } = device;
     await addTask(page, 'Read');

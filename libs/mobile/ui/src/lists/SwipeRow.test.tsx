@@ -1,7 +1,11 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  createGestureController,
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { SwipeRow, Text, UiProvider } from '../index';
 
 function createRow(itemKey: string, onDone = jest.fn()) {
@@ -77,6 +81,21 @@ test('dragging an open row shut does not run the leading action', async () => {
   await dragRow(-80);
 
   await dragRow(300);
+
+  expect(onDone).not.toHaveBeenCalled();
+});
+
+test('a drag does not act on the item that replaces the dragged one', async () => {
+  const onDone = jest.fn();
+  render(createRow('first', onDone));
+  const drag = createGestureController('row-swipe');
+  await act(async () => {
+    drag.begin();
+    drag.activate({ translationX: 10 });
+  });
+
+  screen.rerender(createRow('second', onDone));
+  await act(async () => drag.end({ translationX: 80, velocityX: 0 }));
 
   expect(onDone).not.toHaveBeenCalled();
 });

@@ -5,7 +5,13 @@ import {
   type PanGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
-import { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import {
+  clamp,
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { durationsMs, sizes } from '../theme/metrics';
 
@@ -13,7 +19,7 @@ const ACTIVATION_DISTANCE = 10;
 const LEADING_THRESHOLD = sizes.swipeAction * 0.75;
 /** A release is judged by where its velocity would carry the row in this time. */
 const PROJECTION_SECONDS = 0.05;
-const SPRING = { duration: durationsMs.leave, dampingRatio: 1, overshootClamping: true };
+const TIMING = { duration: durationsMs.leave, easing: Easing.out(Easing.cubic) };
 
 interface SwipeOptions {
   /** A change closes the row without an animation. */
@@ -37,7 +43,8 @@ interface Swipe {
  */
 export function useSwipeGesture({ itemKey, trailingWidth, onLeadingSwipe }: SwipeOptions): Swipe {
   const offset = useSharedValue(0);
-  const startOffset = useSharedValue(0);
+  // Null makes the rest of a drag do nothing, so that it cannot act on a recycled row's new item.
+  const startOffset = useSharedValue<number | null>(null);
   const contentStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [{ translateX: offset.get() }],
   }));
@@ -48,7 +55,13 @@ export function useSwipeGesture({ itemKey, trailingWidth, onLeadingSwipe }: Swip
     setPreviousItemKey(itemKey);
     setRevealed(false);
   }
-  useLayoutEffect(() => (isRevealed ? () => offset.set(0) : undefined), [isRevealed, offset]);
+  useLayoutEffect(() => {
+    if (!isRevealed) return;
+    return () => {
+      startOffset.set(null);
+      offset.set(0);
+    };
+  }, [isRevealed, offset, startOffset]);
 
   // A new configuration is sent to the UI thread, so it must not depend on the callback's identity.
   const leadingCallback = useRef(onLeadingSwipe);
@@ -62,7 +75,7 @@ export function useSwipeGesture({ itemKey, trailingWidth, onLeadingSwipe }: Swip
     (targetOffset: number) => {
       'worklet';
       offset.set(
-        withSpring(targetOffset, SPRING, (isFinished) => {
+        withTiming(targetOffset, TIMING, (isFinished) => {
           if (isFinished && targetOffset === 0) scheduleOnRN(setRevealed, false);
         }),
       );
@@ -73,9 +86,11 @@ export function useSwipeGesture({ itemKey, trailingWidth, onLeadingSwipe }: Swip
   const config = useMemo((): PanGestureConfig => {
     function getOffset(translation: number): number {
       'worklet';
+      const start = startOffset.get();
+      if (start === null) return 0;
       // A drag that closes the trailing actions stops at rest, so it cannot run the leading one.
-      const maxOffset = startOffset.get() < 0 ? 0 : leadingWidth;
-      return clamp(startOffset.get() + translation, -trailingWidth, maxOffset);
+      const maxOffset = start < 0 ? 0 : leadingWidth;
+      return clamp(start + translation, -trailingWidth, maxOffset);
     }
     return {
       testID: 'row-swipe',

@@ -49,12 +49,18 @@ export class EntryStorage {
     return keysByPartitionPath;
   }
 
-  /** Omits the entries of a page that have an unpaged version. Empty for a removed key. */
+  /** Empty for a removed key. */
   readEntries(key: string): RecordEntry[] {
     const json = this.storage.getString(key);
     if (json === undefined) return [];
-    if (isEntryKey(key)) return [JSON.parse(json)];
-    return decodePage(json).filter(({ record }) => !this.entryKeysById.has(record.id));
+    return isEntryKey(key) ? [JSON.parse(json)] : decodePage(json);
+  }
+
+  /** Omits the entries of a page that have an unpaged version. */
+  readUnshadowedEntries(key: string): RecordEntry[] {
+    const entries = this.readEntries(key);
+    if (isEntryKey(key)) return entries;
+    return entries.filter(({ record }) => !this.hasUnpagedEntry(record.id));
   }
 
   findEntry(id: string): RecordEntry | undefined {

@@ -1,18 +1,13 @@
-import {
-  getRecordDefinition,
-  RECORD_TYPES,
-  type AnyRecord,
-  type RecordType,
-} from '@daykeep/domain/records';
+import type { AnyRecord, RecordType } from '@daykeep/domain/records';
 import type { KeyValueStore } from '../platform';
 import { forEachInSlices, runStepAndYield } from '../scheduling';
 import { Compactor } from './Compactor';
+import { EntryIndex } from './EntryIndex';
 import { EntryStorage } from './EntryStorage';
 import { getLiveRecord, type RecordEntry } from './recordEntry';
-import { isEntryKey, isPartitionDeferred } from './storageKeys';
+import { isEntryKey, isPageKey, isPartitionDeferred } from './storageKeys';
 import { WriteBuffer } from './WriteBuffer';
 
-const BLOB_RECORD_TYPES = RECORD_TYPES.filter((type) => getRecordDefinition(type).getBlobKey);
 /** Storing and reporting a batch can take as long again. */
 const BATCH_DURATION_MS = 15;
 
@@ -28,11 +23,7 @@ export type RecordListener = (changes: RecordChange[]) => void;
 
 /** Keeps record entries in storage and in memory, and reports their changes. */
 export class RecordStore {
-  private readonly entriesById = new Map<string, RecordEntry>();
-  /** Holds entries, not ids: Hermes hashes every string again whenever a set grows. */
-  private readonly pendingEntries = new Set<RecordEntry>();
-  private readonly blobEntriesById = new Map<string, RecordEntry>();
-  private readonly restorableEntriesById = new Map<string, RecordEntry>();
+  private readonly index = new EntryIndex();
   private readonly listeners = new Set<RecordListener>();
   private batchedChangesById: Map<string, RecordChange> | null = null;
   private deferredKeys: string[] = [];
@@ -45,7 +36,7 @@ export class RecordStore {
 
   constructor(storage: KeyValueStore) {
     this.entryStorage = new EntryStorage(storage);
-    this.compactor = new Compactor(storage, this.entryStorage, this.entriesById);
+    this.compactor = new Compactor(storage, this.entryStorage, this.index.entriesById);
   }
 
   /** Loads the records that Home needs. Must precede any write. */
@@ -56,46 +47,50 @@ export class RecordStore {
       partitions.flatMap(([path, keys]) =>
         isPartitionDeferred(path, today) === isDeferred ? keys : [],
       );
-    this.deferredKeys = listKeys(true);
-    await this.loadKeys(listKeys(false));
+    const deferredKeys = listKeys(true);
+    // Unpaged entries come first, so the deferred pages need no check against their keys.
+    this.deferredKeys = deferredKeys.filter(isEntryKey).concat(deferredKeys.filter(isPageKey));
+    await this.loadKeys(listKeys(false), (key) => this.entryStorage.readUnshadowedEntries(key));
   }
 
   async loadRemainingRecords(): Promise<void> {
-    await this.loadKeys(this.deferredKeys);
+    await this.loadKeys(this.deferredKeys, (key) => this.entryStorage.readEntries(key));
     this.deferredKeys = [];
     this.unloadedEntriesById = null;
   }
 
   /** Reads from storage when the entry is not loaded yet. */
   getEntry(id: string): RecordEntry | undefined {
-    return this.writeBuffer?.get(id) ?? this.entriesById.get(id) ?? this.findUnloadedEntry(id);
+    return (
+      this.writeBuffer?.get(id) ?? this.index.entriesById.get(id) ?? this.findUnloadedEntry(id)
+    );
   }
 
   getLoadedEntry(id: string): RecordEntry | undefined {
-    return this.entriesById.get(id);
+    return this.index.entriesById.get(id);
   }
 
   /** Deleted and purged entries are included. */
   listLoadedEntries(): RecordEntry[] {
-    return [...this.entriesById.values()];
+    return [...this.index.entriesById.values()];
   }
 
   /** The loaded entries that are deleted and not purged. */
   listRestorableEntries(): RecordEntry[] {
-    return [...this.restorableEntriesById.values()];
+    return [...this.index.restorableEntriesById.values()];
   }
 
   /** The loaded entries, deleted ones included, of the types that can refer to a blob. */
   listBlobEntries(): RecordEntry[] {
-    return [...this.blobEntriesById.values()];
+    return [...this.index.blobEntriesById.values()];
   }
 
   listPendingIds(): string[] {
-    return Array.from(this.pendingEntries, ({ record }) => record.id);
+    return this.index.listPendingIds();
   }
 
   getPendingCount(): number {
-    return this.pendingEntries.size;
+    return this.index.pendingCount;
   }
 
   /** Persists `entry`, then reports it. Throws if storage cannot be written. */
@@ -179,16 +174,17 @@ export class RecordStore {
   }
 
   /** Bypasses `runBatch`, whose map lookups would cost a third as much as parsing on Hermes. */
-  private loadKeys(keys: string[]): Promise<void> {
+  private loadKeys(keys: string[], readEntries: (key: string) => RecordEntry[]): Promise<void> {
     const changes: RecordChange[] = [];
     const loadKey = (key: string): void => {
       const isUnpaged = isEntryKey(key);
-      for (const entry of this.entryStorage.readEntries(key)) {
-        // A later page or an edit has already supplied the record.
-        if (this.entriesById.has(entry.record.id)) continue;
+      for (const entry of readEntries(key)) {
+        const { type, record } = entry;
+        // An unpaged entry, a later page or an edit has already supplied the record.
+        if (this.index.entriesById.has(record.id)) continue;
         if (isUnpaged) this.compactor.countUnpagedEntry(entry);
-        const next = this.indexEntry(entry);
-        if (next) changes.push({ type: entry.type, previous: undefined, next });
+        this.index.addEntry(entry);
+        if (record.deletedAt === null) changes.push({ type, previous: undefined, next: record });
       }
     };
     return forEachInSlices(keys, loadKey, (runSlice) => {
@@ -206,24 +202,10 @@ export class RecordStore {
 
   private cacheEntry(entry: RecordEntry): void {
     const { id } = entry.record;
-    const previousEntry = this.entriesById.get(id);
-    const previous = getLiveRecord(previousEntry);
-    if (previousEntry) this.pendingEntries.delete(previousEntry);
-    this.restorableEntriesById.delete(id);
-    const next = this.indexEntry(entry);
+    const previous = getLiveRecord(this.index.replaceEntry(entry));
+    const next = getLiveRecord(entry);
     const batchedChange = this.batchedChangesById?.get(id);
     if (batchedChange) batchedChange.next = next;
     else this.batchedChangesById?.set(id, { type: entry.type, previous, next });
-  }
-
-  /** Returns the record if it is live. */
-  private indexEntry(entry: RecordEntry): AnyRecord | undefined {
-    const { id } = entry.record;
-    const liveRecord = getLiveRecord(entry);
-    this.entriesById.set(id, entry);
-    if (entry.pending) this.pendingEntries.add(entry);
-    if (BLOB_RECORD_TYPES.includes(entry.type)) this.blobEntriesById.set(id, entry);
-    if (!liveRecord && !entry.isPurged) this.restorableEntriesById.set(id, entry);
-    return liveRecord;
   }
 }

@@ -69,10 +69,14 @@ export class Compactor {
 
   /** Selects every partition that has unpaged entries, outdated versions or more pages than needed. */
   private async createPlan(): Promise<CompactionPlan> {
-    const pagesByPath = groupBy(this.entryStorage.listPages(), (page) => page.partitionPath);
+    // Both are read in one task, so that the entries cover everything in the pages.
+    const { pagesByPath, currentEntries } = await runStepAndYield(async () => ({
+      pagesByPath: groupBy(this.entryStorage.listPages(), (page) => page.partitionPath),
+      currentEntries: [...this.entriesById.values()],
+    }));
     const entriesByPath = new Map<string, RecordEntry[]>();
     const pathsWithUnpagedEntries = new Set<string>();
-    await forEachInChunks([...this.entriesById.values()], (entry) => {
+    await forEachInChunks(currentEntries, (entry) => {
       if (!isPageable(entry)) return;
       const path = getPartitionPath(entry);
       appendToGroup(entriesByPath, path, entry);

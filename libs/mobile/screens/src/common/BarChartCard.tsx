@@ -2,6 +2,7 @@ import { applyOpacity, Card, Inline, spacing, Text, useTheme, type ColorName } f
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { STATIC_CHART_PROPS } from './staticChartProps';
 
 const PLOT_HEIGHT = 104;
 const BAR_GAP = 8;
@@ -56,6 +57,7 @@ export function BarChartCard({ title, detail, color, bars }: BarChartCardProps):
         >
           {width > 0 && (
             <BarChart
+              {...STATIC_CHART_PROPS}
               data={data}
               width={width}
               height={PLOT_HEIGHT}

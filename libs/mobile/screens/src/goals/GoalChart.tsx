@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Line } from 'react-native-svg';
+import { STATIC_CHART_PROPS } from '../common/staticChartProps';
 
 const PLOT_HEIGHT = 120;
 const EDGE_SPACING = 5;
@@ -48,6 +49,7 @@ export function GoalChart({ goal }: { goal: Goal }): ReactNode {
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.plot}>
         {width > 0 && (
           <LineChart
+            {...STATIC_CHART_PROPS}
             data={values.map((value, index) => ({
               value: value - minValue,
               hideDataPoint: index < values.length - 1,

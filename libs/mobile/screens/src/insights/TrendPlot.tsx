@@ -4,6 +4,7 @@ import { useFormatter } from '@daykeep/state/app';
 import { createStyles, Text, useTheme } from '@daykeep/ui';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { STATIC_CHART_PROPS } from '../common/staticChartProps';
 import { MonthReadout } from './MonthReadout';
 
 const PLOT_HEIGHT = 120;
@@ -57,6 +58,7 @@ export function TrendPlot({
   const selectedPoint = trend[selectedIndex];
   const columnWidth = width / trend.length;
   const axisProps = {
+    ...STATIC_CHART_PROPS,
     width,
     height: PLOT_HEIGHT,
     noOfSections: 2,

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../../collections';
 import { normalizeSearchText } from '../../text';
 import { toEpochDay } from '../../timeZones';
 import type { Steps } from '../importTypes';
@@ -49,10 +50,7 @@ function* pairRows(
   const groupsByKey = new Map<string, ComparedRow[]>();
   // Reversed, so that a group's first rows are removed from the cheap end of its array.
   for (const storedRow of [...storedRows].reverse()) {
-    const key = getGroupKey(storedRow);
-    const group = groupsByKey.get(key) ?? [];
-    group.push(storedRow);
-    groupsByKey.set(key, group);
+    appendToGroup(groupsByKey, getGroupKey(storedRow), storedRow);
     yield;
   }
   const pairs = new Map<ComparedRow, ComparedRow>();

@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '@daykeep/domain/collections';
+
 const SLICE_DURATION_MS = 20;
 /** Half a frame, for work that runs while the user types or a screen slides in. */
 export const SHORT_SLICE_DURATION_MS = 8;
@@ -43,10 +45,7 @@ export function forEachInChunks<Item>(
   items: readonly Item[],
   processItem: (item: Item) => void,
 ): Promise<void> {
-  const chunkCount = Math.ceil(items.length / CHUNK_LENGTH);
-  const offsets = Array.from({ length: chunkCount }, (_, index) => index * CHUNK_LENGTH);
-  return forEachInSlices(offsets, (offset) => {
-    const endOffset = Math.min(offset + CHUNK_LENGTH, items.length);
-    for (let index = offset; index < endOffset; index++) processItem(items[index] as Item);
+  return forEachInSlices(splitIntoBatches(items, CHUNK_LENGTH), (chunk) => {
+    for (const item of chunk) processItem(item);
   });
 }

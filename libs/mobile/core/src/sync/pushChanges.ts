@@ -92,7 +92,7 @@ async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promi
   if (syncEpoch !== checkpoint.get().syncEpoch) await beginRestoreRecovery(context, syncEpoch);
   const { cursor, cursorBeforeRestore } = checkpoint.get();
   const hasPulledEarlierChanges = cursor === previousCursor && cursorBeforeRestore === null;
-  if (!hasPulledEarlierChanges) rememberBases(context, envelopes, results);
+  if (!hasPulledEarlierChanges) storeBaseVersionIds(context, envelopes, results);
   // Copies are stored first, so that a losing version is on the device at every moment.
   await store.forEachInBatches(conflictCopies, (copy) => applyEnvelope(context, copy));
   await store.forEachInBatches(envelopes, (envelope, index) => {
@@ -105,7 +105,7 @@ async function sendBatch(context: SyncContext, envelopes: PushEnvelope[]): Promi
   return results;
 }
 
-function rememberBases(
+function storeBaseVersionIds(
   { checkpoint }: SyncContext,
   envelopes: PushEnvelope[],
   results: PushResult[],

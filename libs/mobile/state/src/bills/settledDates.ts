@@ -1,4 +1,5 @@
 import type { BillSkip } from '@daykeep/domain/bills';
+import { appendToGroup } from '@daykeep/domain/collections';
 import type { Transaction } from '@daykeep/domain/finance';
 import { memoizeByIdentity, selectRecords, selectTable, type RecordsState } from '../records';
 
@@ -6,11 +7,7 @@ type DatesByBillId = ReadonlyMap<string, readonly string[]>;
 
 function groupDates(occurrences: readonly Pick<BillSkip, 'billId' | 'date'>[]): DatesByBillId {
   const datesByBillId = new Map<string, string[]>();
-  for (const { billId, date } of occurrences) {
-    const dates = datesByBillId.get(billId) ?? [];
-    dates.push(date);
-    datesByBillId.set(billId, dates);
-  }
+  for (const { billId, date } of occurrences) appendToGroup(datesByBillId, billId, date);
   return datesByBillId;
 }
 

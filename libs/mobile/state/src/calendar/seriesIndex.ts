@@ -1,4 +1,5 @@
 import { EventSeries, SERIES_PARTITION, type CalendarEvent } from '@daykeep/domain/calendar';
+import { appendToGroup } from '@daykeep/domain/collections';
 import { memoizeByIdentity, selectPartition } from '../records';
 import type { CalendarState } from './CalendarState';
 
@@ -38,9 +39,7 @@ export const getSeriesIndex = memoizeByIdentity((events: readonly CalendarEvent[
   };
   for (const event of events) {
     if (!isException(event)) continue;
-    const siblings = index.exceptionsBySeriesId.get(event.occurrence.seriesId) ?? [];
-    siblings.push(event);
-    index.exceptionsBySeriesId.set(event.occurrence.seriesId, siblings);
+    appendToGroup(index.exceptionsBySeriesId, event.occurrence.seriesId, event);
     if (!event.isExclusion) index.replacements.push(event);
   }
   for (const event of events) {
